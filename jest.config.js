@@ -1,0 +1,36 @@
+process.env.TZ = 'Asia/Jakarta';
+
+const sharedConfig = {
+  moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist/'],
+};
+
+/** Screens and native adapters run once for each phone platform. */
+function createPlatformProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/native/*.test.ts'],
+  };
+}
+
+module.exports = {
+  // The first screen test transforms every route.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testEnvironment: 'node',
+      transform: {
+        '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+      },
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/native/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,14 @@
+/** Limits of the JSON feed. The app enforces them, and the converter writes within them. */
+export const FEED_LIMITS = {
+  replyBytes: 32 * 1024 * 1024,
+  channelCount: 5_000,
+  programmesPerDate: 100_000,
+  /** A record with a longer id is invalid. */
+  idLength: 256,
+  /** A longer name, title, episode title or category is truncated. */
+  titleLength: 500,
+  /** A longer description is truncated. */
+  descriptionLength: 10_000,
+  /** A longer URL is treated as absent. */
+  urlLength: 2_048,
+} as const;
