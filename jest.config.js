@@ -1,6 +1,22 @@
 process.env.TZ = 'Asia/Jakarta';
 
+/** Name prefixes of the packages that ship ES modules or uncompiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'fast-check',
+  'pure-rand',
+  'encoding-sniffer',
+  '@exodus',
+];
+
 const sharedConfig = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
 };
@@ -25,7 +41,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       transform: {
-        '\\.ts$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+        '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/services/native/'],
