@@ -1,0 +1,137 @@
+export const GENRES = [
+  'football',
+  'badminton',
+  'motorsport',
+  'sport',
+  'news',
+  'series',
+  'film',
+  'kids',
+  'entertainment',
+  'religion',
+] as const;
+
+export type Genre = (typeof GENRES)[number];
+
+export type TermField = 'title' | 'titleOrEpisode' | 'category';
+
+/**
+ * Each field lists comma-separated terms in the form that `normalizeText` returns. A term matches
+ * whole words, and a leading `^ ` anchors it to the start. A null genre blocks the later rules.
+ */
+type GenreRule = { genre: Genre | null } & Partial<Record<TermField, string>>;
+
+/** The first matching rule decides, so specific rules precede ambiguous ones. */
+export const GENRE_RULES: GenreRule[] = [
+  // Fiction precedes sport: a cartoon or a film about football is not football.
+  {
+    genre: 'kids',
+    title: `^ kids, kids time, kids club, kartun, cartoon, cartoons, animasi, dongeng, lagu anak,
+      dunia anak, nursery rhymes, upin, spongebob, doraemon, boboiboy, shaun the sheep, tom jerry,
+      tom and jerry, peppa pig, paw patrol, baby shark, pororo`,
+    category: 'kids, children, anak, animated, animation, animasi, cartoon, cartoons, kartun',
+  },
+  { genre: null, title: 'official film, open film, behind the scenes, film festival' },
+  {
+    genre: 'film',
+    title: `^ film, mega film, ^ movie, the movie, movies, movie spesial, sinema, ^ cinema, bioskop,
+      ftv, layar lebar, box office, blockbuster, mega bollywood, mega hollywood`,
+    category: 'movie, movies, film',
+  },
+  {
+    genre: 'series',
+    title: 'sinetron, ^ serial, ^ drama, layar drama, md drama, drakor, mega series, telenovela',
+  },
+  { genre: null, category: 'series documentary, series documentaries' },
+  { genre: 'series', category: 'series, serial, sinetron, soap' },
+
+  // A named sport precedes the competition names that several sports share.
+  {
+    genre: 'badminton',
+    title: 'badminton, bulutangkis, bulu tangkis',
+    titleOrEpisode: `bwf, pbsi, thomas cup, uber cup, sudirman cup, piala thomas, piala uber,
+      piala sudirman`,
+    category: 'badminton, bulutangkis, bulu tangkis',
+  },
+  {
+    genre: 'sport',
+    title: `american football, australian football, baseball, basketball, bola basket, billiard,
+      biliar, boxing, cricket, cycling, darts, equestrian, floorball, golf, gymnastics, handball,
+      hockey, horse racing, judo, kickboxing, muay thai, netball, padel, pencak silat, rugby,
+      sailing, sail grand prix, skating, snooker, sumo, takraw, tenis, tennis, tinju, triathlon,
+      voli, volley, volleyball, wrestling, yachting, yacht race, surf league, athletics, esports`,
+    titleOrEpisode: `atp, wta, wimbledon, roland garros, davis cup, fiba, nba, wnba, ibl, nfl, nhl,
+      mlb, kbo, fivb, avc, vnl, proliga, livoli, pga, lpga, asian tour, dp world tour, ryder cup,
+      ufc, mma, wwe, one championship, one fc, one pride, fight night, fei, isu, ittf, wtt, uci,
+      tour de france, sailgp, svns, sea games, asian games`,
+    category: 'american football',
+  },
+  {
+    genre: 'football',
+    title:
+      'football, ^ soccer, globe soccer, sepak bola, sepakbola, futsal, bola dunia, ^ a league',
+    titleOrEpisode: `fifa, uefa, afc, aff, caf, concacaf, conmebol, pssi, jfa, ucl, uel, uecl,
+      acl two, acl elite, epl, efl, mls, premier league, europa league, conference league, fa cup,
+      carabao cup, la liga, laliga, serie a, bundesliga, ligue 1, eredivisie, dfb, coppa italia,
+      supercoppa, copa del rey, copa america, libertadores, j league, j1 league, k league,
+      a league men, a league women, saudi league, thai league, bri super league, asean cup, liga 1,
+      liga 2, liga 3, liga inggris, liga italia, liga spanyol, liga jerman, liga champions, mutv,
+      lfctv, lfc, chelsea tv, persib, persija, persebaya`,
+    category: 'football, soccer, sepak bola, sepakbola',
+  },
+  {
+    genre: 'motorsport',
+    title: `motorsport, motorsports, motocross, supercross, superbike, speedway, supercars, karting,
+      road racing, truck racing, drag racing, touring car, rally raid, rallycross, world rally,
+      dakar rally, balap motor, balap mobil, monster jam`,
+    titleOrEpisode: `fia, fim, motogp, moto gp, moto2, moto3, motoe, mxgp, f1, formula 1, formula 2,
+      formula 3, formula one, formula e, formula regional, formula drift, super formula, worldsbk,
+      wsbk, arrc, wrc, wec, dtm, imsa, nascar, indycar, le mans, gt world, super gt, carrera cup,
+      porsche supercup, ferrari challenge, extreme e`,
+    category: 'motorsport, motorsports, motor sport, motor sports, motor racing, auto racing',
+  },
+
+  // Sport terms that are only reliable when the category names no other subject.
+  { genre: 'religion', category: 'religion, religi, agama, rohani' },
+  {
+    genre: 'religion',
+    title: `adzan, azan, sholat, shalat, salat, sholawat, shalawat, islam, islami, muslim, quran,
+      alquran, murottal, tafsir, dakwah, tabligh, tausiyah, tausiah, kultum, kajian, ngaji, mengaji,
+      ustadz, ustaz, qolbu, khazanah, mekkah, makkah, masjid, mimbar, khotbah, khutbah, ibadah,
+      ^ misa, gereja, gbi, rohani, alkitab, kitab suci, mujizat, worship`,
+  },
+  { genre: null, category: 'documentary, documentaries, culture, lifestyle, education' },
+  {
+    genre: 'entertainment',
+    title: `dangdut, dmd, kuis, quiz, komedi, comedy, lawak, sketsa, konser, concert, karaoke,
+      talkshow, talk show, variety show, game show, infotainment, gosip, seleb, selebriti,
+      selebrita, showbiz, ^ insert, got talent, indonesian idol, d academy, masterchef, top model,
+      family 100, take me out`,
+  },
+  {
+    genre: 'badminton',
+    title: `yonex, all england, indonesia masters, indonesia open, malaysia masters, malaysia open,
+      thailand masters, denmark open`,
+  },
+  {
+    genre: 'football',
+    title: `champions league, timnas, piala dunia, piala asia, piala presiden, piala indonesia,
+      friendly match, international friendly, fc vs, arsenal, man city, man united,
+      manchester city, manchester united, real madrid, juventus`,
+  },
+  { genre: 'motorsport', title: 'grand prix, ^ gp, macau gp' },
+
+  // The broadest terms come last.
+  { genre: 'sport', title: 'sport, sports, olahraga, kabar arena, olympic, olympics, olimpiade' },
+  { genre: 'sport', category: 'sport, sports, olahraga' },
+  {
+    genre: 'news',
+    title: `news, inews, newsroom, newsline, newsday, newshour, headline, headlines, berita, warta,
+      ^ kabar, apa kabar indonesia, liputan, buletin, redaksi, laporan, terkini, ^ fokus, ^ patroli,
+      ^ jurnal, ^ kompas, kilas, metro pagi, metro siang, metro malam, metro hari ini,
+      indonesia pagi, indonesia siang, indonesia petang, indonesia malam, indonesia update,
+      indonesia hari ini, selamat pagi indonesia`,
+    category: 'news, berita',
+  },
+  { genre: 'entertainment', category: 'variety, game show, talk show, reality, music, hiburan' },
+];
