@@ -1,0 +1,31 @@
+export type NavigationDecision = 'load' | 'openExternally' | 'drop';
+
+function parseUrl(text: string): URL | null {
+  return URL.canParse(text) ? new URL(text) : null;
+}
+
+export function isOpenableLiveUrl(text: string): boolean {
+  const url = parseUrl(text);
+  return url?.protocol === 'https:' && url.username === '' && url.password === '';
+}
+
+/**
+ * Returns the host of a valid `url` without `www.` or `m.`. The last two labels would not do:
+ * `sctv.co.id` and `trans7.co.id` are different sites.
+ */
+export function getSiteDomain(url: string): string {
+  return new URL(url).hostname.toLowerCase().replace(/^(www|m)\./, '');
+}
+
+export function decideNavigation(
+  liveUrl: string,
+  request: { url: string; isTopFrame: boolean }
+): NavigationDecision {
+  const protocol = parseUrl(request.url)?.protocol;
+  if (!request.isTopFrame) return protocol === 'https:' ? 'load' : 'drop';
+  if (protocol === 'http:') return 'openExternally';
+  if (protocol !== 'https:') return 'drop';
+
+  const isSameSite = `.${getSiteDomain(request.url)}`.endsWith(`.${getSiteDomain(liveUrl)}`);
+  return isSameSite ? 'load' : 'openExternally';
+}

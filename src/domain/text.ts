@@ -1,0 +1,27 @@
+const NON_ASCII = /[^ -~]/;
+
+/** Returns lower-case words without accents or punctuation, separated by one space. */
+export function normalizeText(text: string): string {
+  // Nearly all titles are ASCII, and on Android each `normalize` call crosses into Java.
+  const words = NON_ASCII.test(text)
+    ? text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/\p{M}+/gu, '')
+        .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    : text.toLowerCase().replace(/[^a-z0-9]+/g, ' ');
+  return words.trim();
+}
+
+/** Returns the normalized text without spaces, so that "Moto GP" equals "MotoGP". */
+export function compactText(text: string): string {
+  return normalizeText(text).replaceAll(' ', '');
+}
+
+export function isSameTitle(first: string, second: string): boolean {
+  return first === second || compactText(first) === compactText(second);
+}
+
+export function compareText(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
