@@ -1,0 +1,19 @@
+/** Keeps the first item of each id. */
+export function removeDuplicateIds<Item extends { id: string }>(items: readonly Item[]): Item[] {
+  const seenIds = new Set<string>();
+  return items.filter((item) => !seenIds.has(item.id) && seenIds.add(item.id));
+}
+
+/** Caches the result of `compute` for as long as its immutable argument is referenced. */
+export function memoizeByReference<Key extends object, Value>(
+  compute: (key: Key) => Value
+): (key: Key) => Value {
+  const results = new WeakMap<Key, Value>();
+  return (key) => {
+    const cachedResult = results.get(key);
+    if (cachedResult !== undefined) return cachedResult;
+    const result = compute(key);
+    results.set(key, result);
+    return result;
+  };
+}

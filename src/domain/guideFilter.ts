@@ -1,0 +1,48 @@
+import { partitionByFavourite } from './channels';
+import { type Genre, GENRES } from './genre';
+import { getChannelSchedule, type Guide } from './guide';
+import type { Schedule } from './schedule';
+import { getGenre } from './search';
+import { getDateRange } from './time';
+import type { Channel, Favourite, Programme, WibDate } from './types';
+
+export type GuideFilter = 'all' | 'favourites' | Genre;
+
+/** One channel on one date: a section of the list, or a row of the grid. */
+export type ChannelListing = { channel: Channel; isFavourite: boolean; schedule: Schedule };
+
+/** Returns the favourite channels first, then the others, each group in alphabetical order. */
+export function listChannelListings(
+  guide: Guide,
+  favourites: readonly Favourite[],
+  date: WibDate
+): ChannelListing[] {
+  const range = getDateRange(date);
+  const groups = partitionByFavourite(guide.channels.values(), favourites);
+  return [...groups.favouriteChannels, ...groups.otherChannels].map((channel, index) => ({
+    channel,
+    isFavourite: index < groups.favouriteChannels.length,
+    schedule: getChannelSchedule(guide, channel.id, range),
+  }));
+}
+
+export function listPresentGenres(listings: readonly ChannelListing[]): Genre[] {
+  const presentGenres = new Set(listings.flatMap(({ schedule }) => schedule.map(getGenre)));
+  return GENRES.filter((genre) => presentGenres.has(genre));
+}
+
+export function isFilterMatch(programme: Programme, filter: GuideFilter): boolean {
+  return filter === 'all' || filter === 'favourites' || getGenre(programme) === filter;
+}
+
+/** Keeps the channels that have a match. Their schedules stay whole. */
+export function filterListings(
+  listings: readonly ChannelListing[],
+  filter: GuideFilter
+): readonly ChannelListing[] {
+  if (filter === 'all') return listings;
+  if (filter === 'favourites') return listings.filter((listing) => listing.isFavourite);
+  return listings.filter(({ schedule }) =>
+    schedule.some((programme) => isFilterMatch(programme, filter))
+  );
+}

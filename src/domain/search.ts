@@ -1,0 +1,80 @@
+import { memoizeByReference, removeDuplicateIds } from './collections';
+import { classifyGenre, type Genre } from './genre';
+import { getPhase, type Guide, listAllProgrammes } from './guide';
+import { compareText } from './text';
+import {
+  createSearchableText,
+  createSubstringMatcher,
+  createTitleMatcher,
+  type SearchableText,
+  type TextMatcher,
+} from './textMatch';
+import type { Channel, Instant, Programme } from './types';
+
+type TitleEntry = { text: SearchableText; programmes: Programme[] };
+
+/** A week repeats most titles, so each distinct title is normalized and matched once. */
+const indexTitles = memoizeByReference((guide: Guide): TitleEntry[] => {
+  const entries = new Map<string, TitleEntry>();
+  for (const programme of listAllProgrammes(guide)) {
+    const { title, episodeTitle } = programme;
+    const key = episodeTitle ? `${title}\n${episodeTitle}` : title;
+    const entry = entries.get(key);
+    if (entry) entry.programmes.push(programme);
+    else
+      entries.set(key, {
+        text: createSearchableText(title, episodeTitle),
+        programmes: [programme],
+      });
+  }
+  return [...entries.values()];
+});
+
+const getChannelText = memoizeByReference((channel: Channel) =>
+  createSearchableText(channel.name, null)
+);
+
+export const getGenre = memoizeByReference((programme: Programme) => classifyGenre(programme));
+
+/** Keeps the current and upcoming programmes, each once, in start order. */
+function selectFromNow(guide: Guide, programmes: readonly Programme[], now: Instant): Programme[] {
+  const remaining = programmes.filter((programme) => getPhase(guide, programme, now) !== 'ended');
+  return removeDuplicateIds(remaining).sort(
+    (first, second) => first.start - second.start || compareText(first.channelId, second.channelId)
+  );
+}
+
+export function listMatchingProgrammes(
+  guide: Guide,
+  isMatch: TextMatcher,
+  now: Instant
+): Programme[] {
+  const entries = indexTitles(guide).filter((entry) => isMatch(entry.text));
+  return selectFromNow(
+    guide,
+    entries.flatMap((entry) => entry.programmes),
+    now
+  );
+}
+
+export function searchProgrammes(guide: Guide, query: string, now: Instant): Programme[] {
+  return listMatchingProgrammes(guide, createSubstringMatcher(query), now);
+}
+
+export function searchChannels(guide: Guide, query: string): Channel[] {
+  const isMatch = createSubstringMatcher(query);
+  return [...guide.channels.values()].filter((channel) => isMatch(getChannelText(channel)));
+}
+
+export function listGenreProgrammes(guide: Guide, genre: Genre, now: Instant): Programme[] {
+  const programmes = listAllProgrammes(guide).filter(
+    (programme) => programme.end > now && getGenre(programme) === genre
+  );
+  return selectFromNow(guide, programmes, now);
+}
+
+export function listOtherAirings(guide: Guide, programme: Programme, now: Instant): Programme[] {
+  return listMatchingProgrammes(guide, createTitleMatcher(programme.title), now).filter(
+    (airing) => airing.id !== programme.id
+  );
+}

@@ -1,0 +1,61 @@
+import { normalizeText } from './text';
+
+export type SearchableText = {
+  /** Normalized words. Fields are separated by " | ", which no query word can span. */
+  words: string;
+  /** The same without spaces. */
+  compact: string;
+};
+
+export type TextMatcher = (text: SearchableText) => boolean;
+
+export function createSearchableText(title: string, subtitle: string | null): SearchableText {
+  const words = normalizeText(title) + (subtitle ? ` | ${normalizeText(subtitle)}` : '');
+  return { words, compact: words.replaceAll(' ', '') };
+}
+
+/** Query words hold only letters and digits, so they need no escaping in a pattern. */
+function splitQuery(query: string): string[] {
+  return normalizeText(query).split(' ').filter(Boolean);
+}
+
+/** Returns a pattern for `word` from the start of a word, with any spacing inside it. */
+function createSpacedPattern(word: string): string {
+  return `(?:^| )${[...word].join(' ?')}`;
+}
+
+/**
+ * Every word of `query` must occur, in any order. A match that spans words must begin where a
+ * word begins: "motogp" finds "Moto GP", and "psm" does not find "Tips Memasak".
+ */
+export function createSubstringMatcher(query: string): TextMatcher {
+  const terms = splitQuery(query).map((word) => ({
+    word,
+    pattern: new RegExp(createSpacedPattern(word)),
+  }));
+  return (text) =>
+    terms.length > 0 &&
+    terms.every(
+      ({ word, pattern }) =>
+        text.compact.includes(word) && (text.words.includes(word) || pattern.test(text.words))
+    );
+}
+
+/** Like the substring matcher, but "persi" does not match "Persija". */
+export function createWholeWordMatcher(query: string): TextMatcher {
+  const words = splitQuery(query);
+  const isSubstringMatch = createSubstringMatcher(query);
+  // A word also counts when joined to its neighbour, so that "moto gp" matches "MotoGP".
+  const patterns = words.map((word, index) => {
+    const spellings = [word, (words[index - 1] ?? '') + word, word + (words[index + 1] ?? '')];
+    return new RegExp(`(?:${spellings.map(createSpacedPattern).join('|')})(?: |$)`);
+  });
+  return (text) => isSubstringMatch(text) && patterns.every((pattern) => pattern.test(text.words));
+}
+
+/** Matches the whole title, with any episode title. */
+export function createTitleMatcher(title: string): TextMatcher {
+  const { compact } = createSearchableText(title, null);
+  const prefix = `${compact}|`;
+  return (text) => text.compact === compact || text.compact.startsWith(prefix);
+}
