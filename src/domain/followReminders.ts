@@ -1,0 +1,90 @@
+import { removeDuplicateIds } from './collections';
+import { listFollowAirings } from './follows';
+import {
+  addReminder,
+  findReminder,
+  getSnapshotProgramme,
+  isActive,
+  MAX_REMINDER_COUNT,
+  type ReminderContext,
+} from './reminders';
+import type { Follow, Programme, Reminder } from './types';
+
+export const AIRINGS_PER_FOLLOW = 5;
+const MAX_FOLLOW_REMINDER_COUNT = 40;
+
+type Airing = Programme & { followId: string };
+
+function compareAirings(first: Programme, second: Programme): number {
+  return first.start - second.start;
+}
+
+/**
+ * Returns the next airings of `follow` that the viewer has not cancelled. The follow's reminders
+ * in `unmatchedReminders` are included, so that a cleared cache or a changed schedule loses none.
+ */
+function selectAirings(
+  follow: Follow,
+  cancelledProgrammeIds: ReadonlySet<string>,
+  unmatchedReminders: readonly Reminder[],
+  { guide, now }: ReminderContext
+): Airing[] {
+  const ownReminders = unmatchedReminders.filter(({ followId }) => followId === follow.id);
+  const listSnapshots = (isScheduleChanged: boolean): Programme[] =>
+    ownReminders
+      .filter((reminder) => reminder.isScheduleChanged === isScheduleChanged)
+      .map(getSnapshotProgramme);
+
+  const nextAirings = [...listFollowAirings(guide, follow, now), ...listSnapshots(false)]
+    .filter((programme) => !cancelledProgrammeIds.has(programme.id))
+    .sort(compareAirings)
+    .slice(0, AIRINGS_PER_FOLLOW);
+  return [...nextAirings, ...listSnapshots(true)].map((programme) => ({
+    ...programme,
+    followId: follow.id,
+  }));
+}
+
+/**
+ * Gives each selected airing a reminder, and removes the follow reminders that are no longer
+ * selected. `unmatchedReminders` are the active reminders whose programme is not in the cache.
+ */
+export function applyFollows(
+  reminders: readonly Reminder[],
+  unmatchedReminders: readonly Reminder[],
+  follows: readonly Follow[],
+  context: ReminderContext
+): Reminder[] {
+  const cancelledProgrammeIds = new Set(
+    reminders.filter(({ state }) => state === 'cancelled').map(({ programmeId }) => programmeId)
+  );
+  const manualProgrammeIds = new Set(
+    reminders
+      .filter((reminder) => isActive(reminder) && reminder.followId === null)
+      .map(({ programmeId }) => programmeId)
+  );
+  const capacity = Math.min(
+    MAX_FOLLOW_REMINDER_COUNT,
+    MAX_REMINDER_COUNT - manualProgrammeIds.size
+  );
+  const airings = removeDuplicateIds(
+    follows.flatMap((follow) =>
+      selectAirings(follow, cancelledProgrammeIds, unmatchedReminders, context)
+    )
+  )
+    .filter((airing) => !manualProgrammeIds.has(airing.id))
+    .sort(compareAirings)
+    .slice(0, capacity);
+
+  let nextReminders = reminders.flatMap((reminder) => {
+    if (!isActive(reminder) || reminder.followId === null) return [reminder];
+    const airing = airings.find(({ id }) => id === reminder.programmeId);
+    return airing ? [{ ...reminder, followId: airing.followId }] : [];
+  });
+  for (const airing of airings) {
+    const reminder = findReminder(nextReminders, airing.id);
+    if (reminder && isActive(reminder)) continue;
+    nextReminders = addReminder(nextReminders, airing, airing.followId, context);
+  }
+  return nextReminders;
+}

@@ -1,0 +1,65 @@
+import { findProgramme, getChannelSchedule, type Guide } from './guide';
+import { isSameTitle } from './text';
+import { HOUR_MS } from './time';
+import type { Programme, ProgrammeSnapshot, TimeRange } from './types';
+
+const MAX_SHIFT_MS = 2 * HOUR_MS;
+
+export function createSnapshot(programme: Programme): ProgrammeSnapshot {
+  return {
+    programmeId: programme.id,
+    channelId: programme.channelId,
+    titleSnapshot: programme.title,
+    startSnapshot: programme.start,
+    endSnapshot: programme.end,
+  };
+}
+
+export function getSnapshotRange(snapshot: ProgrammeSnapshot): TimeRange {
+  return { start: snapshot.startSnapshot, end: snapshot.endSnapshot };
+}
+
+type Candidate<Snapshot> = { snapshot: Snapshot; programme: Programme; shiftMs: number };
+
+function listCandidates<Snapshot extends ProgrammeSnapshot>(
+  guide: Guide,
+  snapshot: Snapshot
+): Candidate<Snapshot>[] {
+  const { channelId, titleSnapshot, startSnapshot } = snapshot;
+  const range = { start: startSnapshot - MAX_SHIFT_MS, end: startSnapshot + MAX_SHIFT_MS + 1 };
+  return getChannelSchedule(guide, channelId, range)
+    .filter((programme) => isSameTitle(programme.title, titleSnapshot))
+    .map((programme) => ({
+      snapshot,
+      programme,
+      shiftMs: Math.abs(programme.start - startSnapshot),
+    }))
+    .filter((candidate) => candidate.shiftMs <= MAX_SHIFT_MS);
+}
+
+/**
+ * Finds the cached programme of each snapshot. A snapshot follows its id, unless that id now has
+ * another title. When the id is gone, it follows the nearest programme with the same channel and
+ * title that starts within two hours and has no snapshot of its own.
+ */
+export function matchSnapshots<Snapshot extends ProgrammeSnapshot>(
+  guide: Guide,
+  snapshots: readonly Snapshot[]
+): Map<Snapshot, Programme> {
+  const matches = new Map<Snapshot, Programme>();
+  const candidates: Candidate<Snapshot>[] = [];
+  for (const snapshot of snapshots) {
+    const programme = findProgramme(guide, snapshot.programmeId, snapshot.startSnapshot);
+    if (!programme) candidates.push(...listCandidates(guide, snapshot));
+    else if (isSameTitle(programme.title, snapshot.titleSnapshot)) matches.set(snapshot, programme);
+  }
+
+  const claimedIds = new Set(snapshots.map((snapshot) => snapshot.programmeId));
+  candidates.sort((first, second) => first.shiftMs - second.shiftMs);
+  for (const { snapshot, programme } of candidates) {
+    if (matches.has(snapshot) || claimedIds.has(programme.id)) continue;
+    matches.set(snapshot, programme);
+    claimedIds.add(programme.id);
+  }
+  return matches;
+}

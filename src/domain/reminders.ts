@@ -1,0 +1,117 @@
+import type { Guide } from './guide';
+import { createSnapshot, getSnapshotRange } from './programmeSnapshot';
+import { isOverlapping, MINUTE_MS } from './time';
+import type { Instant, Programme, Reminder } from './types';
+
+/** iOS keeps only 64 pending notifications for an app. */
+export const MAX_REMINDER_COUNT = 60;
+
+export type ReminderContext = { guide: Guide; leadMinutes: number; now: Instant };
+
+/** An active reminder is listed on Home and has its bell on. */
+export function isActive(reminder: Reminder): boolean {
+  return reminder.state === 'scheduled' || reminder.state === 'fired';
+}
+
+export function compareReminders(first: Reminder, second: Reminder): number {
+  return first.startSnapshot - second.startSnapshot;
+}
+
+export function getFireAt(start: Instant, leadMinutes: number): Instant {
+  return start - leadMinutes * MINUTE_MS;
+}
+
+export function findReminder(
+  reminders: readonly Reminder[],
+  programmeId: string
+): Reminder | undefined {
+  return reminders.find((reminder) => reminder.programmeId === programmeId);
+}
+
+function createReminderId(reminders: readonly Reminder[], now: Instant): string {
+  const usedIds = new Set(reminders.map((reminder) => reminder.id));
+  let sequenceNumber = 0;
+  while (usedIds.has(`${now}-${sequenceNumber}`)) sequenceNumber += 1;
+  return `${now}-${sequenceNumber}`;
+}
+
+/** Appends a scheduled reminder, which replaces a cancelled or expired one of `programme`. */
+export function addReminder(
+  reminders: readonly Reminder[],
+  programme: Programme,
+  followId: string | null,
+  { guide, leadMinutes, now }: ReminderContext
+): Reminder[] {
+  const id = createReminderId(reminders, now);
+  return [
+    ...reminders.filter((reminder) => reminder.programmeId !== programme.id),
+    {
+      id,
+      ...createSnapshot(programme),
+      channelNameSnapshot: guide.channels.get(programme.channelId)?.name ?? programme.channelId,
+      episodeTitleSnapshot: programme.episodeTitle,
+      fireAt: getFireAt(programme.start, leadMinutes),
+      notificationId: `reminder-${id}`,
+      state: 'scheduled',
+      createdAt: now,
+      followId,
+      isScheduleChanged: false,
+      needsScheduling: true,
+    },
+  ];
+}
+
+/** Rebuilds the programme from the snapshot, for when the cache no longer has it. */
+export function getSnapshotProgramme(reminder: Reminder): Programme {
+  return {
+    id: reminder.programmeId,
+    channelId: reminder.channelId,
+    title: reminder.titleSnapshot,
+    episodeTitle: reminder.episodeTitleSnapshot,
+    description: null,
+    iconUrl: null,
+    category: null,
+    mark: null,
+    ...getSnapshotRange(reminder),
+  };
+}
+
+export function findOverlappingReminder(
+  reminders: readonly Reminder[],
+  programme: Programme
+): Reminder | undefined {
+  return reminders.find(
+    (reminder) =>
+      isActive(reminder) &&
+      reminder.programmeId !== programme.id &&
+      isOverlapping(getSnapshotRange(reminder), programme)
+  );
+}
+
+/** Makes the next reconciliation schedule each future notification again, under the same id. */
+export function markForRescheduling(reminders: readonly Reminder[], now: Instant): Reminder[] {
+  return reminders.map((reminder) =>
+    reminder.state === 'scheduled' && reminder.fireAt > now
+      ? { ...reminder, needsScheduling: true }
+      : reminder
+  );
+}
+
+/**
+ * Returns the pending notifications that no reminder accounts for. An inexact alarm can be late,
+ * so a notification that is already due is kept until its programme ends.
+ */
+export function listOrphanNotificationIds(
+  pendingIds: readonly string[],
+  reminders: readonly Reminder[],
+  now: Instant
+): string[] {
+  const isLate = (reminder: Reminder): boolean =>
+    reminder.state === 'expired' && reminder.fireAt <= now && now < reminder.endSnapshot;
+  const expectedIds = new Set(
+    reminders
+      .filter((reminder) => isActive(reminder) || isLate(reminder))
+      .map((reminder) => reminder.notificationId)
+  );
+  return pendingIds.filter((id) => !expectedIds.has(id));
+}
