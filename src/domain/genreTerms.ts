@@ -27,8 +27,9 @@ export const GENRE_RULES: GenreRule[] = [
   {
     genre: 'kids',
     title: `^ kids, kids time, kids club, kartun, cartoon, cartoons, animasi, dongeng, lagu anak,
-      dunia anak, nursery rhymes, upin, spongebob, doraemon, boboiboy, shaun the sheep, tom jerry,
-      tom and jerry, peppa pig, paw patrol, baby shark, pororo`,
+      dunia anak, nursery rhymes, kids songs`,
+    titleOrEpisode: `upin, spongebob, doraemon, boboiboy, shaun the sheep, tom jerry, tom and jerry,
+      peppa pig, paw patrol, baby shark, pororo`,
     category: 'kids, children, anak, animated, animation, animasi, cartoon, cartoons, kartun',
   },
   { genre: null, title: 'official film, open film, behind the scenes, film festival' },
@@ -42,8 +43,13 @@ export const GENRE_RULES: GenreRule[] = [
     genre: 'series',
     title: 'sinetron, ^ serial, ^ drama, layar drama, md drama, drakor, mega series, telenovela',
   },
-  { genre: null, category: 'series documentary, series documentaries' },
-  { genre: 'series', category: 'series, serial, sinetron, soap' },
+  { genre: null, category: 'history' },
+  {
+    // The category "Series" alone also covers documentaries and cartoons.
+    genre: 'series',
+    category: `sinetron, serial, soap, sitcom, drama series, series drama, series comedy,
+      series action, series thriller, series romance, series horror`,
+  },
 
   // A named sport precedes the competition names that several sports share.
   {
@@ -88,7 +94,7 @@ export const GENRE_RULES: GenreRule[] = [
       formula 3, formula one, formula e, formula regional, formula drift, super formula, worldsbk,
       wsbk, arrc, wrc, wec, dtm, imsa, nascar, indycar, le mans, gt world, super gt, carrera cup,
       porsche supercup, ferrari challenge, extreme e`,
-    category: 'motorsport, motorsports, motor sport, motor sports, motor racing, auto racing',
+    category: 'motorsport, motorsports, motor sport, motor sports, sports motor, auto racing',
   },
 
   // Sport terms that are only reliable when the category names no other subject.
@@ -117,7 +123,8 @@ export const GENRE_RULES: GenreRule[] = [
     genre: 'football',
     title: `champions league, timnas, piala dunia, piala asia, piala presiden, piala indonesia,
       friendly match, international friendly, fc vs, arsenal, man city, man united,
-      manchester city, manchester united, real madrid, juventus`,
+      manchester city, manchester united, real madrid, juventus, matchweek, pl, euro 2024,
+      euro 2028, world cup qualifiers, shopee cup`,
   },
   { genre: 'motorsport', title: 'grand prix, ^ gp, macau gp' },
 
@@ -133,5 +140,5 @@ export const GENRE_RULES: GenreRule[] = [
       indonesia hari ini, selamat pagi indonesia`,
     category: 'news, berita',
   },
-  { genre: 'entertainment', category: 'variety, game show, talk show, reality, music, hiburan' },
+  { genre: 'entertainment', category: 'variety, game show, talk show, music, hiburan' },
 ];
