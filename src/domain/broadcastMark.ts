@@ -2,22 +2,26 @@ import type { BroadcastMark } from './types';
 
 type ParsedTitle = { title: string; mark: BroadcastMark | null };
 
-/** Every pattern below needs one of these substrings, so most titles never reach a pattern. */
+/** Each of `MARK_PATTERNS` requires one of these, so most titles never reach the regex engine. */
 const MARK_SUBSTRINGS = ['(', '[', 'live', 'siaran ', ' ulang', 'rerun', 'replay', 'delay'];
 
-const LIVE_PATTERNS = [
-  /[([] ?(?:l|live|(?:siaran )?langsung) ?[)\]]/gi,
-  /^live(?: ?[:|]| [-–])|(?:[:|]|\s[-–]) ?live$/gi,
-  /^siaran langsung\b|\bsiaran langsung$/gi,
-  // A bare "Live" is part of a name ("Comedy Night Live") unless it follows a season or contest.
-  /\blive$(?<=\b(?:20\d\d(?:\/\d\d)?|league|match|cup) live)/gi,
-];
+/** Bracketed marks come first, because removing one can move another mark to the title's edge. */
+const MARK_PATTERNS: [BroadcastMark, RegExp][] = [
+  ['live', /[([](?:l|live|(?:siaran )?langsung)[)\]]/gi],
+  ['replay', /[([](?:rr?|re-?run|replay|repeat|delay|delayed)[)\]]/gi],
+  ['replay', /[([](?:siaran |tayangan )?(?:ulang|tunda)[)\]]/gi],
 
-const REPLAY_PATTERNS = [
-  /[([] ?(?:rr?|re-?run|replay|repeat|delay(?:ed)?|(?:siaran |tayangan )?(?:ulang|tunda)) ?[)\]]/gi,
-  /^(?:replay|delay)(?: ?[:|]| [-–])|(?:[:|]|\s[-–]) ?(?:replay|delay)$/gi,
-  /^(?:rerun|siaran tunda|(?:siaran|tayang(?:an)?) ulang)\b/gi,
-  /\b(?:rerun|siaran tunda|(?:siaran|tayang(?:an)?) ulang)$/gi,
+  // These phrases are marks at either edge.
+  ['live', /^siaran langsung\b|\bsiaran langsung$/gi],
+  ['replay', /^(?:rerun|siaran tunda|siaran ulang|tayangan ulang)\b/i],
+  ['replay', /\b(?:rerun|siaran tunda|siaran ulang|tayangan ulang)$/i],
+
+  // These words also occur in names ("Comedy Night Live"), so they require a separator.
+  ['live', /^live(?: ?[:|]| [-–])|(?:[:|]| [-–]) ?live$/gi],
+  ['replay', /^(?:replay|delay)(?: ?[:|]| [-–])|(?:[:|]| [-–]) ?(?:replay|delay)$/gi],
+
+  // After a season or a competition, "Live" is a mark without a separator.
+  ['live', /(?<=\b(?:20\d\d\/\d\d|league|match|cup)) live$/i],
 ];
 
 const SEPARATORS = ' :|-–';
@@ -32,19 +36,15 @@ export function parseBroadcastMark(publishedTitle: string): ParsedTitle {
     return { title: publishedTitle, mark: null };
   }
 
-  const withoutReplayMark = REPLAY_PATTERNS.reduce(removeMatches, publishedTitle);
-  const withoutLiveMark = LIVE_PATTERNS.reduce(removeMatches, withoutReplayMark);
-  // Removing a live mark can move a replay mark to the edge, as in "Liga 1 Rerun (L)".
-  const title = REPLAY_PATTERNS.reduce(removeMatches, withoutLiveMark);
-  if (title === publishedTitle) return { title, mark: null };
-
-  const isReplay = withoutReplayMark !== publishedTitle || title !== withoutLiveMark;
-  return { title: title || publishedTitle, mark: isReplay ? 'replay' : 'live' };
-}
-
-function removeMatches(title: string, pattern: RegExp): string {
-  const remainder = title.replace(pattern, ' ');
-  return remainder === title ? title : trimSeparators(remainder.replace(/ {2,}(:?) ?/g, '$1 '));
+  let title = publishedTitle;
+  let mark: BroadcastMark | null = null;
+  for (const [patternMark, pattern] of MARK_PATTERNS) {
+    const remainder = title.replace(pattern, ' ');
+    if (remainder === title) continue;
+    title = trimSeparators(remainder.replace(/ {2,}(:?) ?/g, '$1 '));
+    if (mark !== 'replay') mark = patternMark;
+  }
+  return { title: title || publishedTitle, mark };
 }
 
 function trimSeparators(text: string): string {
