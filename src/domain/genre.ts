@@ -1,3 +1,4 @@
+import { parseBroadcastMark } from './broadcastMark';
 import { GENRE_RULES, type Genre, type TermField } from './genreTerms';
 import { normalizeText } from './text';
 
@@ -17,7 +18,7 @@ const CATEGORY_TRIE = buildTrie(['category']);
 /** Returns the genre of the first rule in `GENRE_RULES` that matches, or null if none does. */
 export function classifyGenre({ title, episodeTitle, category }: GenreInput): Genre | null {
   const ruleIndex = Math.min(
-    findRuleIndex(TITLE_TRIE, title),
+    findRuleIndex(TITLE_TRIE, parseBroadcastMark(title).title),
     findRuleIndex(EPISODE_TITLE_TRIE, episodeTitle),
     findRuleIndex(CATEGORY_TRIE, category)
   );
