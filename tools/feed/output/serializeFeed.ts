@@ -1,0 +1,76 @@
+import { FEED_LIMITS } from '~/domain/limits';
+import { getDateRange, isOverlapping } from '~/domain/time';
+import type { Instant, WibDate } from '~/domain/types';
+
+import { ConversionError } from '../errors';
+import { createShortHash } from '../hash';
+import { getProgrammeRange } from '../schedule/programmeTimes';
+import { truncateText } from '../text';
+import type { ChannelSchedule, SourceProgramme } from '../types';
+
+export type FeedFile = { relativePath: string; content: Buffer; recordCount: number };
+
+/** JSON.stringify omits the undefined fields. */
+type FeedRecord = Record<string, string | undefined>;
+
+function formatTime(instant: Instant): string {
+  return new Date(instant).toISOString().replace('.000Z', 'Z');
+}
+
+function formatText(text: string | null, maxLength: number): string | undefined {
+  return text === null ? undefined : truncateText(text, maxLength).toWellFormed();
+}
+
+function createProgrammeRecord(channelId: string, programme: SourceProgramme): FeedRecord {
+  return {
+    id: createShortHash(`${channelId}\n${programme.start}\n${programme.title}`),
+    channelId,
+    title: formatText(programme.title, FEED_LIMITS.titleLength),
+    start: formatTime(programme.start),
+    end: programme.end === null ? undefined : formatTime(programme.end),
+    episodeTitle: formatText(programme.episodeTitle, FEED_LIMITS.titleLength),
+    description: formatText(programme.description, FEED_LIMITS.descriptionLength),
+    category: formatText(programme.category, FEED_LIMITS.titleLength),
+    iconUrl: programme.iconUrl ?? undefined,
+  };
+}
+
+function checkLimit(relativePath: string, count: number, limit: number, unit: string): void {
+  if (count <= limit) return;
+  throw new ConversionError(
+    `${relativePath}: ${count} ${unit} exceed the app's limit of ${limit}. ` +
+      'Convert fewer channels, or pass --catalog-only.'
+  );
+}
+
+function createFeedFile(
+  relativePath: string,
+  records: FeedRecord[],
+  maxRecordCount: number
+): FeedFile {
+  checkLimit(relativePath, records.length, maxRecordCount, 'records');
+  const content = Buffer.from(JSON.stringify(records));
+  checkLimit(relativePath, content.length, FEED_LIMITS.replyBytes, 'bytes');
+  return { relativePath, content, recordCount: records.length };
+}
+
+export function serializeChannels(schedules: ChannelSchedule[]): FeedFile {
+  const records = schedules.map(({ channel }) => ({
+    id: channel.id,
+    name: formatText(channel.name, FEED_LIMITS.titleLength),
+    logoUrl: channel.logoUrl ?? undefined,
+    liveUrl: channel.liveUrl ?? undefined,
+  }));
+  return createFeedFile('channels.json', records, FEED_LIMITS.channelCount);
+}
+
+/** Serializes every programme that overlaps `date`, by channel and then by start. */
+export function serializeDay(schedules: ChannelSchedule[], date: WibDate): FeedFile {
+  const dateRange = getDateRange(date);
+  const records = schedules.flatMap(({ channel, programmes }) =>
+    programmes
+      .filter((programme) => isOverlapping(getProgrammeRange(programme), dateRange))
+      .map((programme) => createProgrammeRecord(channel.id, programme))
+  );
+  return createFeedFile(`days/${date}.json`, records, FEED_LIMITS.programmesPerDate);
+}

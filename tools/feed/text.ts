@@ -1,0 +1,27 @@
+const UNICODE_ESCAPE = /\\u([0-9a-fA-F]{4})/g;
+/** Matches any run of whitespace or control characters except a single space. */
+const IRREGULAR_WHITESPACE = /[\s\0-\x1f\x7f-\x9f]{2,}|[^\S ]|[\0-\x1f\x7f-\x9f]/g;
+
+/** Decodes the `\uXXXX` escapes that grabbers copy from JSON, and collapses whitespace. */
+export function cleanText(text: string): string {
+  return text
+    .replace(UNICODE_ESCAPE, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)))
+    .replace(IRREGULAR_WHITESPACE, ' ')
+    .trim();
+}
+
+/** Returns a comparison key that ignores case, Latin accents, spacing and punctuation. */
+export function getTextKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replaceAll('+', 'plus')
+    .replaceAll('&', 'and')
+    .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
+}
+
+/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
