@@ -15,6 +15,8 @@ export interface NetworkMonitor {
 export interface Device {
   /** Returns the ISO 639 code of the device's first language. */
   getLanguageCode(): string | null;
+  /** Returns the system text size as a factor of the default size. */
+  getFontScale(): number;
   /** Calls `listener` each time the app returns to the foreground. */
   subscribeToResume(listener: () => void): Unsubscribe;
   playHaptic(): void;
