@@ -25,7 +25,7 @@ export function partitionByFavourite(
 
 /** Returns the letters of the tile that replaces a logo: "RCTI", "IND", "T7" or "MS2". */
 export function getChannelInitials(name: string): string {
-  const words = name.toUpperCase().match(/\p{L}+|\p{N}+/gu) ?? [];
+  const words: string[] = name.toUpperCase().match(/\p{L}+|\p{N}+/gu) ?? [];
   const [firstWord = ''] = words;
   const channelNumber = words.slice(1).find((word) => /^\d{1,2}$/.test(word));
   if (channelNumber) {

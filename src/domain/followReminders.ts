@@ -1,12 +1,13 @@
 import { removeDuplicateIds } from './collections';
 import { listFollowAirings } from './follows';
 import {
-  addReminder,
-  findReminder,
+  createReminder,
+  findActiveReminder,
   getSnapshotProgramme,
   isActive,
   MAX_REMINDER_COUNT,
   type ReminderContext,
+  replaceReminder,
 } from './reminders';
 import type { Follow, Programme, Reminder } from './types';
 
@@ -82,9 +83,15 @@ export function applyFollows(
     return airing ? [{ ...reminder, followId: airing.followId }] : [];
   });
   for (const airing of airings) {
-    const reminder = findReminder(nextReminders, airing.id);
-    if (reminder && isActive(reminder)) continue;
-    nextReminders = addReminder(nextReminders, airing, airing.followId, context);
+    if (findActiveReminder(nextReminders, airing.id)) continue;
+    // A removed reminder's id stays reserved, because its notification is yet to be cancelled.
+    const reminder = createReminder(
+      [...reminders, ...nextReminders],
+      airing,
+      airing.followId,
+      context
+    );
+    nextReminders = replaceReminder(nextReminders, reminder);
   }
   return nextReminders;
 }

@@ -1,4 +1,4 @@
-import { memoizeByReference, removeDuplicateIds } from './collections';
+import { memoizeByReference } from './collections';
 import {
   compareByStart,
   findCurrentProgramme,

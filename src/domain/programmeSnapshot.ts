@@ -1,7 +1,7 @@
 import { findProgramme, getChannelSchedule, type Guide } from './guide';
 import { isSameTitle } from './text';
 import { HOUR_MS } from './time';
-import type { Programme, ProgrammeSnapshot, TimeRange } from './types';
+import type { CalendarLink, Instant, Programme, ProgrammeSnapshot, TimeRange } from './types';
 
 const MAX_SHIFT_MS = 2 * HOUR_MS;
 
@@ -17,6 +17,16 @@ export function createSnapshot(programme: Programme): ProgrammeSnapshot {
 
 export function getSnapshotRange(snapshot: ProgrammeSnapshot): TimeRange {
   return { start: snapshot.startSnapshot, end: snapshot.endSnapshot };
+}
+
+/** A link does not apply to a programme that has taken over its id under another title. */
+export function findCalendarLink(
+  links: readonly CalendarLink[],
+  programme: Programme
+): CalendarLink | undefined {
+  return links.find(
+    (link) => link.programmeId === programme.id && isSameTitle(link.titleSnapshot, programme.title)
+  );
 }
 
 type Candidate<Snapshot> = { snapshot: Snapshot; programme: Programme; shiftMs: number };
@@ -38,17 +48,18 @@ function listCandidates<Snapshot extends ProgrammeSnapshot>(
 }
 
 /**
- * Finds the cached programme of each snapshot. A snapshot follows its id, unless that id now has
- * another title. When the id is gone, it follows the nearest programme with the same channel and
- * title that starts within two hours and has no snapshot of its own.
+ * Finds the cached programme of each snapshot that has not ended. A snapshot follows its id, unless
+ * that id now has another title. When the id is gone, it follows the nearest programme with the
+ * same channel and title that starts within two hours and has no snapshot of its own.
  */
 export function matchSnapshots<Snapshot extends ProgrammeSnapshot>(
   guide: Guide,
-  snapshots: readonly Snapshot[]
+  snapshots: readonly Snapshot[],
+  now: Instant
 ): Map<Snapshot, Programme> {
   const matches = new Map<Snapshot, Programme>();
   const candidates: Candidate<Snapshot>[] = [];
-  for (const snapshot of snapshots) {
+  for (const snapshot of snapshots.filter(({ endSnapshot }) => endSnapshot > now)) {
     const programme = findProgramme(guide, snapshot.programmeId, snapshot.startSnapshot);
     if (!programme) candidates.push(...listCandidates(guide, snapshot));
     else if (isSameTitle(programme.title, snapshot.titleSnapshot)) matches.set(snapshot, programme);

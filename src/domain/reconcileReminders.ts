@@ -70,7 +70,7 @@ export function reconcileReminders(
   const retainedReminders = previousReminders.filter(
     (reminder) => reminder.endSnapshot >= getPruneCutoff(now)
   );
-  const programmes = matchSnapshots(guide, retainedReminders);
+  const programmes = matchSnapshots(guide, retainedReminders, now);
   const unmatchedReminders: Reminder[] = [];
   const updatedReminders = retainedReminders.map((previous) => {
     const reminder = updateReminder(previous, programmes.get(previous), context);

@@ -21,11 +21,29 @@ export function getFireAt(start: Instant, leadMinutes: number): Instant {
   return start - leadMinutes * MINUTE_MS;
 }
 
-export function findReminder(
+export function findActiveReminder(
   reminders: readonly Reminder[],
   programmeId: string
 ): Reminder | undefined {
-  return reminders.find((reminder) => reminder.programmeId === programmeId);
+  return reminders.find((reminder) => reminder.programmeId === programmeId && isActive(reminder));
+}
+
+/** Appends `reminder` and removes any other reminder of its programme. */
+export function replaceReminder(reminders: readonly Reminder[], reminder: Reminder): Reminder[] {
+  return [...reminders.filter(({ programmeId }) => programmeId !== reminder.programmeId), reminder];
+}
+
+/** A reminder that is set to `scheduled` gets its notification in the next reconciliation. */
+export function setReminderState(
+  reminders: readonly Reminder[],
+  reminderIds: readonly string[],
+  state: Reminder['state']
+): Reminder[] {
+  return reminders.map((reminder) =>
+    reminderIds.includes(reminder.id)
+      ? { ...reminder, state, needsScheduling: state === 'scheduled' }
+      : reminder
+  );
 }
 
 function createReminderId(reminders: readonly Reminder[], now: Instant): string {
@@ -35,30 +53,27 @@ function createReminderId(reminders: readonly Reminder[], now: Instant): string 
   return `${now}-${sequenceNumber}`;
 }
 
-/** Appends a scheduled reminder, which replaces a cancelled or expired one of `programme`. */
-export function addReminder(
+/** Returns a scheduled reminder with an id that none of `reminders` has. */
+export function createReminder(
   reminders: readonly Reminder[],
   programme: Programme,
   followId: string | null,
   { guide, leadMinutes, now }: ReminderContext
-): Reminder[] {
+): Reminder {
   const id = createReminderId(reminders, now);
-  return [
-    ...reminders.filter((reminder) => reminder.programmeId !== programme.id),
-    {
-      id,
-      ...createSnapshot(programme),
-      channelNameSnapshot: guide.channels.get(programme.channelId)?.name ?? programme.channelId,
-      episodeTitleSnapshot: programme.episodeTitle,
-      fireAt: getFireAt(programme.start, leadMinutes),
-      notificationId: `reminder-${id}`,
-      state: 'scheduled',
-      createdAt: now,
-      followId,
-      isScheduleChanged: false,
-      needsScheduling: true,
-    },
-  ];
+  return {
+    id,
+    ...createSnapshot(programme),
+    channelNameSnapshot: guide.channels.get(programme.channelId)?.name ?? programme.channelId,
+    episodeTitleSnapshot: programme.episodeTitle,
+    fireAt: getFireAt(programme.start, leadMinutes),
+    notificationId: `reminder-${id}`,
+    state: 'scheduled',
+    createdAt: now,
+    followId,
+    isScheduleChanged: false,
+    needsScheduling: true,
+  };
 }
 
 /** Rebuilds the programme from the snapshot, for when the cache no longer has it. */

@@ -40,3 +40,7 @@ export function listGuideDates(today: WibDate): WibDate[] {
 export function isOverlapping(first: TimeRange, second: TimeRange): boolean {
   return first.start < second.end && second.start < first.end;
 }
+
+export function isSameRange(first: TimeRange, second: TimeRange): boolean {
+  return first.start === second.start && first.end === second.end;
+}

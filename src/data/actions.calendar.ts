@@ -1,0 +1,104 @@
+import {
+  createSnapshot,
+  findCalendarLink,
+  getSnapshotRange,
+  matchSnapshots,
+} from '~/domain/programmeSnapshot';
+import { getFullTitle } from '~/domain/programmeText';
+import { isSameRange } from '~/domain/time';
+import type { CalendarLink, Programme } from '~/domain/types';
+
+import type { ActionContext } from './actionContext';
+import { createSerialQueue, createSingleFlight } from './concurrency';
+
+export type AddToCalendarResult = 'added' | 'alreadyAdded' | 'denied' | 'failed';
+
+export type CalendarActions = {
+  addToCalendar(programme: Programme, channelName: string): Promise<AddToCalendarResult>;
+  /** Moves the event of each linked programme that has moved. */
+  syncCalendarLinks(): Promise<void>;
+};
+
+export function createCalendarActions({
+  services: { calendarGateway },
+  stores: { calendarLinks$, settings$, guideStore },
+}: ActionContext): CalendarActions {
+  const enqueueTask = createSerialQueue();
+  const shareRequest = createSingleFlight<AddToCalendarResult>();
+
+  /** Reads the permission on every call, because the viewer can grant it in system settings. */
+  async function ensurePermission(): Promise<boolean> {
+    if ((await calendarGateway.getPermissionStatus()) === 'granted') return true;
+    if (settings$.calendarAsked.peek()) return false;
+    const status = await calendarGateway.requestPermission();
+    settings$.calendarAsked.set(true);
+    return status === 'granted';
+  }
+
+  function replaceLink(programmeId: string, nextLink: CalendarLink | null): void {
+    const otherLinks = calendarLinks$.peek().filter((link) => link.programmeId !== programmeId);
+    calendarLinks$.set(nextLink ? [...otherLinks, nextLink] : otherLinks);
+  }
+
+  async function createEvent(programme: Programme, location: string): Promise<AddToCalendarResult> {
+    if (!(await ensurePermission())) return 'denied';
+
+    const link = findCalendarLink(calendarLinks$.peek(), programme);
+    if (
+      link &&
+      (await calendarGateway.findEventRange(link.calendarEventId, getSnapshotRange(link)))
+    ) {
+      return 'alreadyAdded';
+    }
+    const calendarEventId = await calendarGateway.createEvent({
+      title: getFullTitle(programme),
+      location,
+      start: programme.start,
+      end: programme.end,
+      notes: programme.description,
+    });
+    replaceLink(programme.id, {
+      ...createSnapshot(programme),
+      calendarEventId,
+      addedAt: Date.now(),
+    });
+    return 'added';
+  }
+
+  async function updateLink(link: CalendarLink, programme: Programme): Promise<void> {
+    const linkedRange = getSnapshotRange(link);
+    const { start, end } = programme;
+    if (!isSameRange(linkedRange, programme)) {
+      const eventRange = await calendarGateway.findEventRange(link.calendarEventId, linkedRange);
+      if (!eventRange) return replaceLink(link.programmeId, null);
+      const wasEditedByViewer = !isSameRange(eventRange, linkedRange);
+      if (!wasEditedByViewer) {
+        await calendarGateway.moveEvent(link.calendarEventId, eventRange, { start, end });
+      }
+    }
+    replaceLink(link.programmeId, { ...link, ...createSnapshot(programme) });
+  }
+
+  async function updateOutdatedLinks(): Promise<void> {
+    const matches = matchSnapshots(guideStore.getGuide(), calendarLinks$.peek(), Date.now());
+    const outdatedMatches = [...matches].filter(
+      ([link, programme]) =>
+        link.programmeId !== programme.id || !isSameRange(getSnapshotRange(link), programme)
+    );
+    // A link whose update fails stays outdated, so the next synchronization repeats it.
+    await Promise.allSettled(
+      outdatedMatches.map(async ([link, programme]) => {
+        if ((await calendarGateway.getPermissionStatus()) === 'granted')
+          await updateLink(link, programme);
+      })
+    );
+  }
+
+  return {
+    addToCalendar: (programme, channelName) =>
+      shareRequest(programme.id, () =>
+        enqueueTask(() => createEvent(programme, channelName)).catch(() => 'failed')
+      ),
+    syncCalendarLinks: () => enqueueTask(updateOutdatedLinks),
+  };
+}
