@@ -10,16 +10,6 @@ export function cleanText(text: string): string {
     .trim();
 }
 
-/** Returns a comparison key that ignores case, Latin accents, spacing and punctuation. */
-export function getTextKey(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replaceAll('+', 'plus')
-    .replaceAll('&', 'and')
-    .replace(/[\u0300-\u036f]|[^\p{L}\p{M}\p{N}]/gu, '');
-}
-
 /** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;

@@ -1,26 +1,31 @@
-import { getTextKey } from '../text';
+import { compactText } from '~/domain/text';
+
 import type { Source, SourceProgramme } from '../types';
 
-/** Fewer concurrent programmes than this are no evidence that two sources differ. */
-const MIN_CONCURRENT_COUNT = 5;
+/** Fewer distinct titles, as in a source of placeholders, are no evidence of another channel. */
+const MIN_TITLE_COUNT = 5;
 
-function countConcurrent(programmes: SourceProgramme[], others: SourceProgramme[]): number {
+function countConcurrentTitles(programmes: SourceProgramme[], others: SourceProgramme[]): number {
   const firstStart = others.reduce((minimum, { start }) => Math.min(minimum, start), Infinity);
   const lastStart = others.reduce((maximum, { start }) => Math.max(maximum, start), -Infinity);
-  return programmes.filter(({ start }) => start >= firstStart && start <= lastStart).length;
+  const concurrent = programmes.filter(({ start }) => start >= firstStart && start <= lastStart);
+  return new Set(concurrent.map(({ title }) => title)).size;
 }
 
 /** Sources add prefixes to one programme's title, as in "Dunia Anak - Entong" for "Entong". */
 function isSimilarTitle(first: string, second: string): boolean {
-  const firstKey = getTextKey(first);
-  const secondKey = getTextKey(second);
+  const firstKey = compactText(first);
+  const secondKey = compactText(second);
   return firstKey.includes(secondKey) || secondKey.includes(firstKey);
 }
 
 /** Returns true when the schedules cover the same hours and agree on no programme. */
 function areSchedulesUnrelated(first: SourceProgramme[], second: SourceProgramme[]): boolean {
-  const concurrentCount = Math.min(countConcurrent(first, second), countConcurrent(second, first));
-  if (concurrentCount < MIN_CONCURRENT_COUNT) return false;
+  const titleCount = Math.min(
+    countConcurrentTitles(first, second),
+    countConcurrentTitles(second, first)
+  );
+  if (titleCount < MIN_TITLE_COUNT) return false;
   const titlesByStart = new Map(first.map(({ start, title }) => [start, title]));
   return !second.some(({ start, title }) => {
     const otherTitle = titlesByStart.get(start);

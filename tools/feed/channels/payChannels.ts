@@ -37,8 +37,8 @@ const SPORT_CHANNELS: CatalogEntry[] = [
 ];
 
 const NEWS_CHANNELS: CatalogEntry[] = [
-  { id: 'aljazeeraenglish', name: 'Al Jazeera English', aliases: ['Al Jazeera'] },
-  { id: 'bbcnews', name: 'BBC News', aliases: ['BBC World News'] },
+  { id: 'aljazeeraenglish', name: 'Al Jazeera English' },
+  { id: 'bbcnews', name: 'BBC News', aliases: ['BBC World News'], hasEponymousProgramme: true },
   {
     id: 'beritasatu',
     name: 'BeritaSatu',

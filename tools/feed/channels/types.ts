@@ -10,6 +10,8 @@ export type CatalogEntry = {
   logoUrl?: string;
   /** The broadcaster's own https site, never a distributor's or an aggregator's. */
   liveUrl?: string;
+  /** A real programme has the channel's name, so that title is never a placeholder. */
+  hasEponymousProgramme?: true;
 };
 
 /** One channel of the feed with all its sources. */

@@ -4,6 +4,7 @@ import type { Instant, WibDate } from '~/domain/types';
 
 import { ConversionError } from '../errors';
 import { createShortHash } from '../hash';
+import { memoize } from '../memoize';
 import { getProgrammeRange } from '../schedule/programmeTimes';
 import { truncateText } from '../text';
 import type { ChannelSchedule, SourceProgramme } from '../types';
@@ -13,9 +14,9 @@ export type FeedFile = { relativePath: string; content: Buffer; recordCount: num
 /** JSON.stringify omits the undefined fields. */
 type FeedRecord = Record<string, string | undefined>;
 
-function formatTime(instant: Instant): string {
-  return new Date(instant).toISOString().replace('.000Z', 'Z');
-}
+const formatTime = memoize((instant: Instant) =>
+  new Date(instant).toISOString().replace('.000Z', 'Z')
+);
 
 function formatText(text: string | null, maxLength: number): string | undefined {
   return text === null ? undefined : truncateText(text, maxLength).toWellFormed();

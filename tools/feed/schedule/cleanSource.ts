@@ -1,5 +1,6 @@
+import { compactText } from '~/domain/text';
+
 import type { DropCounts } from '../dropCounts';
-import { getTextKey } from '../text';
 import type { SourceProgramme } from '../types';
 import { fillMissingEnd } from './programmeTimes';
 
@@ -11,7 +12,7 @@ function joinTexts(texts: (string | null)[]): string {
 function removeDuplicates(slot: SourceProgramme[]): SourceProgramme[] {
   const programmesByKey = new Map<string, SourceProgramme>();
   for (const programme of slot) {
-    const key = `${programme.clumpIndex}:${getTextKey(programme.title)}`;
+    const key = `${programme.clumpIndex}:${compactText(programme.title)}`;
     const existing = programmesByKey.get(key);
     if (!existing || (existing.end === null && programme.end !== null)) {
       programmesByKey.set(key, programme);

@@ -1,5 +1,6 @@
+import { isSameTitle } from '~/domain/text';
+
 import type { DropCounts } from '../dropCounts';
-import { getTextKey } from '../text';
 import type { SourceProgramme } from '../types';
 
 /**
@@ -18,8 +19,7 @@ function fitCandidate(
 }
 
 function isDuplicate(first: SourceProgramme, second: SourceProgramme): boolean {
-  if (first.start !== second.start) return false;
-  return first.title === second.title || getTextKey(first.title) === getTextKey(second.title);
+  return first.start === second.start && isSameTitle(first.title, second.title);
 }
 
 /** Adds the `candidates` that fit the gaps of `schedule`. Both are in start order. */

@@ -3,6 +3,7 @@ import { HOUR_MS } from '~/domain/time';
 import { isNationalChannel, listCatalogKeys } from '../channels/catalog';
 import { getNameKey, getSourceName } from '../channels/names';
 import type { ChannelGroup } from '../channels/types';
+import { memoize } from '../memoize';
 import type { SourceProgramme } from '../types';
 
 /** Returns the programmes that are not placeholders. Its input is one source in start order. */
@@ -48,7 +49,7 @@ function classifyTitle(title: string, nameKeys: Set<string>): TitleKind {
 
 /**
  * Finds the programmes that have the channel's name and fit a short interval between two regular
- * programmes, as the "BBC World News" bulletin does. Placeholders run for hours or overlap.
+ * programmes, as a news bulletin does. Placeholders run for hours or overlap.
  */
 function findBulletins(
   programmes: SourceProgramme[],
@@ -82,20 +83,14 @@ export function createPlaceholderFilter({
     ...sources.map((source) => getNameKey(getSourceName(source))),
   ]);
   const isNational = isNationalChannel(catalogEntry);
-  const kindsByTitle = new Map<string, TitleKind>();
-
-  function getTitleKind(title: string): TitleKind {
-    const kind = kindsByTitle.get(title) ?? classifyTitle(title, nameKeys);
-    kindsByTitle.set(title, kind);
-    return kind;
-  }
+  const getTitleKind = memoize((title: string) => classifyTitle(title, nameKeys));
 
   return (programmes) => {
     const bulletins = findBulletins(programmes, getTitleKind);
     return programmes.filter((programme) => {
       const kind = getTitleKind(programme.title);
       if (kind !== 'channelName') return kind === 'regular';
-      if (programme.episodeTitle !== null) return true;
+      if (programme.episodeTitle !== null || catalogEntry?.hasEponymousProgramme) return true;
       // No national channel has a series or a bulletin with exactly its own name.
       return !isNational && (programme.hasProductionDetails || bulletins.has(programme));
     });

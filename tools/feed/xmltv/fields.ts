@@ -15,7 +15,7 @@ export function listFieldTexts(record: XmltvRecord, name: string): string[] {
     const isIndonesian = INDONESIAN_LANGUAGE.test(field.attributes.lang ?? '');
     if (text) (isIndonesian ? indonesianTexts : otherTexts).push(text);
   }
-  return indonesianTexts.concat(otherTexts);
+  return otherTexts.length === 0 ? indonesianTexts : indonesianTexts.concat(otherTexts);
 }
 
 /** Returns the first https `<icon>` or `<image>` URL. Release builds cannot load http images. */

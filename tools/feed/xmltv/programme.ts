@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { truncateText } from '../text';
 import type { SourceProgramme } from '../types';
 import { findEpisodeLabel } from './episode';
@@ -15,6 +16,9 @@ const PRODUCTION_FIELDS = ['episode-num', 'date', 'credits', 'rating'];
 const MAX_CATEGORY_COUNT = 3;
 const MAX_QUOTED_LENGTH = 40;
 
+/** Channels share nearly all their start and stop times. */
+const parseTime = memoize(parseXmltvTime);
+
 function findDescription(record: XmltvRecord, title: string): string | null {
   const description = listFieldTexts(record, 'desc')
     .map((text) => text.replace(GRABBER_SUFFIX, ''))
@@ -23,8 +27,9 @@ function findDescription(record: XmltvRecord, title: string): string | null {
 }
 
 function joinCategories(record: XmltvRecord): string | null {
-  const categories = new Set(listFieldTexts(record, 'category'));
-  return [...categories].slice(0, MAX_CATEGORY_COUNT).join(', ') || null;
+  const categories = listFieldTexts(record, 'category');
+  if (categories.length === 0) return null;
+  return [...new Set(categories)].slice(0, MAX_CATEGORY_COUNT).join(', ');
 }
 
 function parseClumpIndex(text: string): number | null {
@@ -44,8 +49,8 @@ export function parseProgramme(record: XmltvRecord): ProgrammeResult {
   const { channel = '', start: startText = '', stop: stopText = '' } = record.attributes;
   const xmltvId = channel.trim();
   const [title] = listFieldTexts(record, 'title');
-  const start = parseXmltvTime(startText);
-  const end = parseXmltvTime(stopText);
+  const start = parseTime(startText);
+  const end = parseTime(stopText);
 
   if (record.syntaxError) return { error: record.syntaxError };
   if (!xmltvId) return { error: 'missing channel attribute' };
