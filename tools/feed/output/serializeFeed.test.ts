@@ -62,7 +62,7 @@ test('truncates a long title between characters', () => {
 
 test('refuses more channels than the app accepts', () => {
   const schedules = Array(FEED_LIMITS.channelCount + 1).fill(createSchedule([]));
-  expect(() => serializeChannels(schedules)).toThrow(/^channels.json: \d+ records exceed/);
+  expect(() => serializeChannels(schedules)).toThrow(/^channels.json would exceed .* records/);
 });
 
 test('refuses a day file larger than the app accepts', () => {
@@ -70,6 +70,6 @@ test('refuses a day file larger than the app accepts', () => {
   const programmeCount = Math.ceil(FEED_LIMITS.replyBytes / description.length);
   const programmes = Array(programmeCount).fill(createProgramme('12:00- A', { description }));
   expect(() => listRecords(createSchedule(programmes))).toThrow(
-    /2027-01-07.json: \d+ bytes exceed/
+    /2027-01-07.json would exceed .* bytes/
   );
 });

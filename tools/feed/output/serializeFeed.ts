@@ -39,19 +39,27 @@ function createProgrammeRecord(channelId: string, programme: SourceProgramme): F
 function checkLimit(relativePath: string, count: number, limit: number, unit: string): void {
   if (count <= limit) return;
   throw new ConversionError(
-    `${relativePath}: ${count} ${unit} exceed the app's limit of ${limit}. ` +
+    `${relativePath} would exceed the app's limit of ${limit} ${unit}. ` +
       'Convert fewer channels, or pass --catalog-only.'
   );
 }
 
+/** Serializes one record at a time, so that an oversized file is refused before it is built. */
 function createFeedFile(
   relativePath: string,
   records: FeedRecord[],
   maxRecordCount: number
 ): FeedFile {
   checkLimit(relativePath, records.length, maxRecordCount, 'records');
-  const content = Buffer.from(JSON.stringify(records));
-  checkLimit(relativePath, content.length, FEED_LIMITS.replyBytes, 'bytes');
+  const serializedRecords: string[] = [];
+  let byteCount = '['.length;
+  for (const record of records) {
+    const json = JSON.stringify(record);
+    byteCount += Buffer.byteLength(json) + ','.length;
+    checkLimit(relativePath, byteCount, FEED_LIMITS.replyBytes, 'bytes');
+    serializedRecords.push(json);
+  }
+  const content = Buffer.from(`[${serializedRecords.join(',')}]`);
   return { relativePath, content, recordCount: records.length };
 }
 
