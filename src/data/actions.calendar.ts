@@ -28,8 +28,10 @@ export function createCalendarActions({
 
   /** Reads the permission on every call, because the viewer can grant it in system settings. */
   async function ensurePermission(): Promise<boolean> {
-    if ((await calendarGateway.getPermissionStatus()) === 'granted') return true;
-    if (settings$.calendarAsked.peek()) return false;
+    const initialStatus = await calendarGateway.getPermissionStatus();
+    if (initialStatus === 'granted') return true;
+    // A backup can restore calendarAsked to a phone that has never asked.
+    if (settings$.calendarAsked.peek() && initialStatus === 'denied') return false;
     const status = await calendarGateway.requestPermission();
     settings$.calendarAsked.set(true);
     return status === 'granted';

@@ -61,8 +61,14 @@ export function createNotificationActions({
         return 'failed';
       }
     },
-    // Some manufacturers remove these screens, and every phone has the app's settings page.
-    openSystemSettings: (screen) =>
-      reminderScheduler.openSystemSettings(screen).catch(() => dialogs.openAppSettings()),
+    async openSystemSettings(screen) {
+      // iOS lists no notification setting for an app that has never asked.
+      if (screen === 'notifications' && system$.notificationPermission.peek() === 'undetermined') {
+        await ensureNotificationPermission();
+        return;
+      }
+      // Some manufacturers remove these screens, and every phone has the app's settings page.
+      await reminderScheduler.openSystemSettings(screen).catch(() => dialogs.openAppSettings());
+    },
   };
 }

@@ -8,6 +8,7 @@ import type { ActionContext } from './actionContext';
 import type { CalendarActions } from './actions.calendar';
 import type { GuideActions } from './actions.guide';
 import type { NotificationActions } from './actions.notifications';
+import type { ReminderActions } from './actions.reminders';
 import type { ReminderSync } from './reminderSync';
 
 export type Lifecycle = {
@@ -30,9 +31,9 @@ function subscribeToMinutes(listener: () => void): Unsubscribe {
 }
 
 export function createLifecycle(
-  { services: { device, networkMonitor }, stores, localization }: ActionContext,
+  { services: { device, networkMonitor, reminderScheduler }, stores, localization }: ActionContext,
   reminderSync: ReminderSync,
-  actions: GuideActions & NotificationActions & CalendarActions
+  actions: GuideActions & NotificationActions & CalendarActions & ReminderActions
 ): Lifecycle {
   const { now$, system$, reminders$, guideStore } = stores;
 
@@ -50,6 +51,8 @@ export function createLifecycle(
   }
 
   function handleNetworkChange(isOnline: boolean): void {
+    // Android repeats the state on each change of signal strength.
+    if (isOnline === system$.isOnline.peek()) return;
     system$.isOnline.set(isOnline);
     if (isOnline) void actions.refreshGuide('staleOrFailed');
   }
@@ -61,6 +64,12 @@ export function createLifecycle(
     await actions.refreshNotificationStatus();
     const mustReschedule = isLaunch || wasExactAlarmDenied !== isExactAlarmDenied();
     await (mustReschedule ? reminderSync.rescheduleAll() : reminderSync.reconcileAll());
+  }
+
+  async function openLaunchNotification(): Promise<void> {
+    // If the notification cannot be read, the app opens on Home.
+    const event = await reminderScheduler.getLaunchEvent().catch(() => null);
+    if (event) await actions.handleNotificationEvent(event);
   }
 
   function enterForeground(isLaunch: boolean): void {
@@ -93,6 +102,7 @@ export function createLifecycle(
         localization.subscribe(() => void reminderSync.rescheduleAll()),
       ];
       enterForeground(true);
+      void openLaunchNotification();
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
 

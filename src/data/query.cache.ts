@@ -1,10 +1,10 @@
 import { listGuideDates } from '~/domain/time';
-import type { Instant, WibDate } from '~/domain/types';
+import type { WibDate } from '~/domain/types';
 import { CHANNELS_RESOURCE, type Resource } from '~/store/guideCache';
 import type { Stores } from '~/store/stores';
 
 import { useStoreValue } from './appContext';
-import { useToday } from './query.clock';
+import { useClockValue, useTimeFormatter, useToday } from './query.clock';
 
 /** `unavailable` means that nothing is cached and the feed cannot be reached. */
 export type LoadStatus = 'ready' | 'loading' | 'unavailable';
@@ -52,8 +52,11 @@ export function useIsOffline(date: WibDate): boolean {
   });
 }
 
-export function useLastSuccessAt(date: WibDate): Instant | null {
-  return useStoreValue(
-    ({ guideStore }) => guideStore.fetchRecords$.get()[date]?.lastSuccessAt ?? null
-  );
+/** Returns the time at which `date` was last fetched, or null when it is not cached. */
+export function useLastSuccessText(date: WibDate): string | null {
+  const { formatTimestamp } = useTimeFormatter();
+  return useClockValue((now, { guideStore }) => {
+    const lastSuccessAt = guideStore.fetchRecords$.get()[date]?.lastSuccessAt;
+    return lastSuccessAt ? formatTimestamp(lastSuccessAt, now) : null;
+  });
 }

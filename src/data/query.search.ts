@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import type { Genre } from '~/domain/genre';
+import type { Guide } from '~/domain/guide';
 import {
   listGenreProgrammes,
   listOtherAirings,
@@ -32,8 +33,12 @@ export function useGenreProgrammes(genre: Genre): Programme[] {
   return useMemo(() => listGenreProgrammes(guide, genre, now), [guide, genre, now]);
 }
 
+/** The first render returns no airing, so that the screen opens before the week is parsed. */
 export function useOtherAirings(programme: Programme): Programme[] {
-  const guide = useGuide();
+  const guide = useDeferredValue<Guide | null>(useGuide(), null);
   const now = useNow();
-  return useMemo(() => listOtherAirings(guide, programme, now), [guide, programme, now]);
+  return useMemo(
+    () => (guide ? listOtherAirings(guide, programme, now) : []),
+    [guide, programme, now]
+  );
 }

@@ -17,3 +17,18 @@ export function memoizeByReference<Key extends object, Value>(
     return result;
   };
 }
+
+/** Keeps the order of `items`, within each group and among the groups. */
+export function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string
+): Map<string, [Item, ...Item[]]> {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}

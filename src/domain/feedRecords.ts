@@ -8,7 +8,8 @@ import { normalizeText } from './text';
 import { MINUTE_MS } from './time';
 import type { Channel, Programme } from './types';
 
-const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
+/** The duration of a programme that has no end. */
+export const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
 
 const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(FEED_LIMITS.idLength));
 const requiredTextSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());

@@ -1,10 +1,10 @@
 import { partitionByFavourite } from './channels';
-import { type Genre, GENRES } from './genre';
+import type { Genre } from './genre';
 import { getChannelSchedule, type Guide } from './guide';
 import type { Schedule } from './schedule';
 import { getGenre } from './search';
 import { getDateRange } from './time';
-import type { Channel, Favourite, Programme, WibDate } from './types';
+import type { Channel, Favourite, Instant, Programme, WibDate } from './types';
 
 export type GuideFilter = 'all' | 'favourites' | Genre;
 
@@ -26,9 +26,20 @@ export function listChannelListings(
   }));
 }
 
-export function listPresentGenres(listings: readonly ChannelListing[]): Genre[] {
-  const presentGenres = new Set(listings.flatMap(({ schedule }) => schedule.map(getGenre)));
-  return GENRES.filter((genre) => presentGenres.has(genre));
+export function collectGenres(listings: readonly ChannelListing[]): Set<Genre | null> {
+  return new Set(listings.flatMap(({ schedule }) => schedule.map(getGenre)));
+}
+
+/** Returns the latest start or end of a programme that is not after `now`, or 0 if there is none. */
+export function findLastBoundary(listings: readonly ChannelListing[], now: Instant): Instant {
+  let boundary = 0;
+  for (const { schedule } of listings) {
+    for (const { start, end } of schedule) {
+      if (start > now) break;
+      boundary = Math.max(boundary, end <= now ? end : start);
+    }
+  }
+  return boundary;
 }
 
 export function isFilterMatch(programme: Programme, filter: GuideFilter): boolean {

@@ -1,4 +1,4 @@
-import { removeDuplicateIds } from './collections';
+import { groupBy, removeDuplicateIds } from './collections';
 import type { Instant, Programme, TimeRange } from './types';
 
 /** The programmes of one channel, in start order. Neighbours may overlap. */
@@ -13,12 +13,7 @@ export function compareByStart(first: TimeRange, second: TimeRange): number {
 
 /** Groups `programmes` by channel id and sorts each group. */
 export function groupIntoSchedules(programmes: readonly Programme[]): Map<string, Schedule> {
-  const schedules = new Map<string, Programme[]>();
-  for (const programme of removeDuplicateIds(programmes)) {
-    const schedule = schedules.get(programme.channelId);
-    if (schedule) schedule.push(programme);
-    else schedules.set(programme.channelId, [programme]);
-  }
+  const schedules = groupBy(removeDuplicateIds(programmes), (programme) => programme.channelId);
   schedules.forEach((schedule) => schedule.sort(compareByStart));
   return schedules;
 }

@@ -1,4 +1,4 @@
-import { memoizeByReference, removeDuplicateIds } from './collections';
+import { groupBy, memoizeByReference, removeDuplicateIds } from './collections';
 import { classifyGenre, type Genre } from './genre';
 import { getPhase, type Guide, listAllProgrammes } from './guide';
 import { compareText } from './text';
@@ -15,19 +15,13 @@ type TitleEntry = { text: SearchableText; programmes: Programme[] };
 
 /** A week repeats most titles, so each distinct title is normalized and matched once. */
 const indexTitles = memoizeByReference((guide: Guide): TitleEntry[] => {
-  const entries = new Map<string, TitleEntry>();
-  for (const programme of listAllProgrammes(guide)) {
-    const { title, episodeTitle } = programme;
-    const key = episodeTitle ? `${title}\n${episodeTitle}` : title;
-    const entry = entries.get(key);
-    if (entry) entry.programmes.push(programme);
-    else
-      entries.set(key, {
-        text: createSearchableText(title, episodeTitle),
-        programmes: [programme],
-      });
-  }
-  return [...entries.values()];
+  const groups = groupBy(listAllProgrammes(guide), ({ title, episodeTitle }) =>
+    episodeTitle ? `${title}\n${episodeTitle}` : title
+  );
+  return [...groups.values()].map((programmes) => ({
+    text: createSearchableText(programmes[0].title, programmes[0].episodeTitle),
+    programmes,
+  }));
 });
 
 const getChannelText = memoizeByReference((channel: Channel) =>

@@ -31,6 +31,5 @@ export function resolveLanguage(
   deviceLanguageCode: string | null
 ): Language {
   if (setting !== 'system') return setting;
-  // Android before version 15 reports Indonesian with the withdrawn code "in".
-  return deviceLanguageCode === 'id' || deviceLanguageCode === 'in' ? 'id' : 'en';
+  return deviceLanguageCode === 'id' ? 'id' : 'en';
 }

@@ -95,7 +95,6 @@ export const english = {
     noLiveLink: 'No official live link',
     onNow: 'On now',
     next: 'Next at {{time}}: {{title}}',
-    nothingOnNow: 'Nothing on right now',
     nextHours: 'Next {{hours}} hours',
     shareText: '{{channel}} – on now: {{title}}, {{times}}',
     notFound: 'Channel not available',
@@ -116,6 +115,7 @@ export const english = {
     cancel: 'Cancel reminder for {{title}} at {{time}}',
     remindBefore: 'Remind me {{minutes}} min before',
     remindAtStart: 'Remind me when it starts',
+    isSet: 'reminder set',
     cancelAction: 'Cancel reminder',
     setBefore: 'Reminder set for {{minutes}} min before the start',
     setAtStart: 'Reminder set for the start',
@@ -136,12 +136,16 @@ export const english = {
     testTitle: 'Test notification',
     testBody: 'Your reminders will look like this.',
     test: { sent: 'Test notification sent', failed: 'Could not send the test notification' },
-    permissionTitle: 'Turn on notifications',
-    permissionBody:
-      'Reminders arrive as notifications. Open settings, allow notifications for Jam Tayang, then come back and try again.',
-    exactAlarmTitle: 'Get reminders on time',
-    exactAlarmBody:
-      'Your reminder is set, but Android may show it late. Allow “Alarms & reminders” for Jam Tayang to get it on the minute.',
+    sheets: {
+      notifications: {
+        title: 'Turn on notifications',
+        body: 'Reminders arrive as notifications. Open settings, allow notifications for Jam Tayang, then come back and try again.',
+      },
+      exactAlarms: {
+        title: 'Get reminders on time',
+        body: 'Your reminder is set, but Android may show it late. Allow “Alarms & reminders” for Jam Tayang to get it on the minute.',
+      },
+    },
   },
   calendar: {
     add: 'Add to calendar',
@@ -166,7 +170,8 @@ export const english = {
     liveOnly: 'Live only',
     liveOnlyLabel: 'Live only: {{text}}',
     anyChannel: 'Any channel',
-    nextAiring: 'Next: {{day}} {{time}} on {{channel}}',
+    explanation:
+      'Each follow keeps reminders for its next {{total}} airings. The next one is shown here.',
     noAiring: 'No airing listed yet',
     empty: 'Nothing followed yet',
     emptyBody:
@@ -181,7 +186,13 @@ export const english = {
   },
   settings: {
     groups: { reminders: 'Reminders', display: 'Display', data: 'Data' },
-    leadTime: 'Reminder lead time',
+    titles: {
+      leadMinutes: 'Reminder lead time',
+      clock24: 'Clock',
+      defaultView: 'Default view',
+      detailWindowHours: 'Channel detail window',
+      language: 'Language',
+    },
     leadMinutes: '{{minutes}} minutes',
     leadNone: 'At the start',
     permission: 'Notification permission',
@@ -192,13 +203,9 @@ export const english = {
     batteryUnrestricted: 'Unrestricted',
     mayBeLate: 'Reminders may arrive late',
     sendTest: 'Send a test notification',
-    clock: 'Clock',
     clock24: '24h',
     clock12: '12h',
-    defaultView: 'Default view',
-    detailWindow: 'Channel detail window',
     windowHours: '{{hours}} hours',
-    language: 'Language',
     languages: { system: 'Same as phone', id: 'Bahasa Indonesia', en: 'English' },
     clearCache: 'Clear guide cache',
     updatedAt: 'Updated at {{time}}',
@@ -206,6 +213,8 @@ export const english = {
     clearCacheTitle: 'Clear guide cache?',
     clearCacheBody: 'The schedule will be downloaded again. Favourites and reminders are kept.',
     clearCacheConfirm: 'Clear',
+    disclaimer:
+      'Jam Tayang streams no content. Live links go only to the channels’ official sites.',
     cacheCleared: 'Guide cache cleared',
   },
   about: {

@@ -98,7 +98,6 @@ export const indonesian: typeof english = {
     noLiveLink: 'Belum ada tautan siaran resmi',
     onNow: 'Sedang tayang',
     next: 'Berikutnya pukul {{time}}: {{title}}',
-    nothingOnNow: 'Sedang tidak ada acara',
     nextHours: '{{hours}} jam berikutnya',
     shareText: '{{channel}} – sedang tayang: {{title}}, {{times}}',
     notFound: 'Saluran tidak tersedia',
@@ -119,6 +118,7 @@ export const indonesian: typeof english = {
     cancel: 'Batalkan pengingat untuk {{title}} pukul {{time}}',
     remindBefore: 'Ingatkan {{minutes}} menit sebelumnya',
     remindAtStart: 'Ingatkan saat mulai',
+    isSet: 'pengingat terpasang',
     cancelAction: 'Batalkan pengingat',
     setBefore: 'Kamu akan diingatkan {{minutes}} menit sebelum mulai',
     setAtStart: 'Kamu akan diingatkan saat acara mulai',
@@ -139,12 +139,16 @@ export const indonesian: typeof english = {
     testTitle: 'Notifikasi percobaan',
     testBody: 'Pengingatmu akan muncul seperti ini.',
     test: { sent: 'Notifikasi percobaan terkirim', failed: 'Notifikasi percobaan gagal dikirim' },
-    permissionTitle: 'Nyalakan notifikasi',
-    permissionBody:
-      'Pengingat dikirim lewat notifikasi. Buka pengaturan, izinkan notifikasi untuk Jam Tayang, lalu kembali dan coba lagi.',
-    exactAlarmTitle: 'Biar pengingat tepat waktu',
-    exactAlarmBody:
-      'Pengingatmu sudah dipasang, tapi Android bisa telat menampilkannya. Izinkan “Alarm & pengingat” untuk Jam Tayang agar muncul tepat waktu.',
+    sheets: {
+      notifications: {
+        title: 'Nyalakan notifikasi',
+        body: 'Pengingat dikirim lewat notifikasi. Buka pengaturan, izinkan notifikasi untuk Jam Tayang, lalu kembali dan coba lagi.',
+      },
+      exactAlarms: {
+        title: 'Biar pengingat tepat waktu',
+        body: 'Pengingatmu sudah dipasang, tapi Android bisa telat menampilkannya. Izinkan “Alarm & pengingat” untuk Jam Tayang agar muncul tepat waktu.',
+      },
+    },
   },
   calendar: {
     add: 'Tambah ke kalender',
@@ -169,7 +173,8 @@ export const indonesian: typeof english = {
     liveOnly: 'Hanya siaran langsung',
     liveOnlyLabel: 'Hanya siaran langsung: {{text}}',
     anyChannel: 'Semua saluran',
-    nextAiring: 'Berikutnya: {{day}} {{time}} di {{channel}}',
+    explanation:
+      'Pengingat dipasang otomatis untuk {{total}} penayangan berikutnya. Yang terdekat tampil di sini.',
     noAiring: 'Belum ada jadwal tayang',
     empty: 'Belum ada yang diikuti',
     emptyBody: 'Ikuti acara, atau pencarian seperti “Persija”, agar diingatkan setiap kali tayang.',
@@ -183,7 +188,13 @@ export const indonesian: typeof english = {
   },
   settings: {
     groups: { reminders: 'Pengingat', display: 'Tampilan', data: 'Data' },
-    leadTime: 'Ingatkan sebelumnya',
+    titles: {
+      leadMinutes: 'Ingatkan sebelumnya',
+      clock24: 'Format jam',
+      defaultView: 'Tampilan awal',
+      detailWindowHours: 'Rentang jadwal saluran',
+      language: 'Bahasa',
+    },
     leadMinutes: '{{minutes}} menit',
     leadNone: 'Saat mulai',
     permission: 'Izin notifikasi',
@@ -198,13 +209,9 @@ export const indonesian: typeof english = {
     batteryUnrestricted: 'Tidak dibatasi',
     mayBeLate: 'Pengingat bisa telat muncul',
     sendTest: 'Kirim notifikasi percobaan',
-    clock: 'Format jam',
     clock24: '24 jam',
     clock12: '12 jam',
-    defaultView: 'Tampilan awal',
-    detailWindow: 'Rentang jadwal saluran',
     windowHours: '{{hours}} jam',
-    language: 'Bahasa',
     languages: { system: 'Ikuti ponsel', id: 'Bahasa Indonesia', en: 'English' },
     clearCache: 'Hapus cache jadwal',
     updatedAt: 'Diperbarui pukul {{time}}',
@@ -212,6 +219,8 @@ export const indonesian: typeof english = {
     clearCacheTitle: 'Hapus cache jadwal?',
     clearCacheBody: 'Jadwal akan diunduh ulang. Favorit dan pengingat tetap tersimpan.',
     clearCacheConfirm: 'Hapus',
+    disclaimer:
+      'Jam Tayang tidak menyiarkan konten. Tautan siaran hanya menuju situs resmi saluran.',
     cacheCleared: 'Cache jadwal dihapus',
   },
   about: {

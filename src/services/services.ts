@@ -46,7 +46,12 @@ export interface BackgroundRefresh {
 
 export type WebViewHandle = { goBack(): void };
 
-export type WebViewComponent = ComponentType<WebViewProps & { ref?: Ref<WebViewHandle> }>;
+/** The props that a stand-in needs, narrowed to what the app passes. */
+type PageProps = { source: { uri: string }; onLoadEnd(): void; onError(): void };
+
+export type WebViewComponent = ComponentType<
+  Omit<WebViewProps, keyof PageProps> & PageProps & { ref?: Ref<WebViewHandle> }
+>;
 
 /** Everything that touches the device or the network. An entry point supplies it. */
 export type Services = {

@@ -1,9 +1,7 @@
-import { MINUTE_MS } from '~/domain/time';
+import { DEFAULT_DURATION_MS } from '~/domain/feedRecords';
 import type { Instant, TimeRange } from '~/domain/types';
 
 import type { SourceProgramme } from '../types';
-
-const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
 
 /** Returns the range in which the app shows the programme. */
 export function getProgrammeRange({ start, end }: SourceProgramme): TimeRange {
