@@ -1,9 +1,11 @@
 const { PALETTES } = require('./src/theme/colors');
 const { FONT_FAMILIES } = require('./src/theme/typography');
 
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 11, 12, 14, 32, 36];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./src/**/*.tsx', './dev/**/*.tsx'] },
+  content: [`${__dirname}/src/**/*.tsx`],
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
@@ -14,7 +16,18 @@ module.exports = {
     fontFamily: FONT_FAMILIES,
     // Each weight is a font family, and Android drops a custom family when a weight is set.
     fontWeight: {},
+    fontSize: {
+      title: ['1.75rem', '2.25rem'],
+      heading: ['1.25rem', '1.625rem'],
+      subheading: ['1.0625rem', '1.4375rem'],
+      body: ['0.9375rem', '1.3125rem'],
+      caption: ['0.8125rem', '1.125rem'],
+      badge: ['0.625rem', '0.875rem'],
+    },
+    // One step is 4 dp. Only text uses rem, so only text follows the system text size.
+    spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     extend: {
+      maxWidth: { content: '720px' },
       borderRadius: { card: '18px' },
       // React Native 0.88 ignores the percentage basis of Tailwind's own flex-1.
       flex: { 1: '1 1 0px' },

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const CHIP_STYLES = {
+  filled: {
+    selected: { background: 'bg-primary', color: 'onPrimary' },
+    idle: { background: 'bg-card', color: 'text' },
+  },
+  plain: {
+    selected: { background: 'border border-primary bg-tint', color: 'primary' },
+    idle: { background: 'border border-background', color: 'muted' },
+  },
+} as const;
+
+export type Option<Value> = { value: Value; label: string };
+
+export type ChoiceProps<Value> = {
+  options: readonly Option<Value>[];
+  selectedValue: Value;
+  onSelect(value: Value): void;
+};
+
+type Props<Value> = ChoiceProps<Value> & { label: string; variant: keyof typeof CHIP_STYLES };
+
+export function ChipRow<Value extends string>({
+  label,
+  variant,
+  options,
+  selectedValue,
+  onSelect,
+}: Props<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-4">
+        {options.map((option) => {
+          const isSelected = option.value === selectedValue;
+          const { background, color } = CHIP_STYLES[variant][isSelected ? 'selected' : 'idle'];
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              label={option.label}
+              className="justify-center py-0.5"
+              onPress={() => onSelect(option.value)}>
+              <View
+                className={`rounded-full ${variant === 'filled' ? 'px-4 py-2' : 'px-3 py-1.5'} ${background}`}>
+                <AppText variant={variant === 'filled' ? 'label' : 'smallLabel'} color={color}>
+                  {option.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSystemValue } from '~/data/query.settings';
+import { useColors } from '~/theme/ThemeProvider';
+import { FONT_FAMILIES } from '~/theme/typography';
+
+import type { ChoiceProps } from './ChipRow';
+
+declare module '@react-native-segmented-control/segmented-control' {
+  // The library implements these props and omits them from its TypeScript types.
+  interface SegmentedControlProps {
+    testIDS?: string[];
+    accessibilityHintSeperator?: string;
+  }
+}
+
+export function SegmentedChoice<Value>({
+  options,
+  selectedValue,
+  onSelect,
+}: ChoiceProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const fontScale = useSystemValue('fontScale');
+  const labels = options.map((option) => option.label);
+  return (
+    <SegmentedControl
+      values={labels}
+      // On Android the library uses each test id as the segment's screen reader label.
+      testIDS={labels}
+      accessibilityHintSeperator={t('guide.segmentSeparator')}
+      selectedIndex={options.findIndex((option) => option.value === selectedValue)}
+      onChange={({ nativeEvent }) => {
+        const option = options[nativeEvent.selectedSegmentIndex];
+        if (option) onSelect(option.value);
+      }}
+      backgroundColor={colors.tint}
+      tintColor={colors.card}
+      fontStyle={{ color: colors.muted, fontFamily: FONT_FAMILIES.regular, fontSize: 13 }}
+      // Android drops a custom font family when the weight is bold.
+      activeFontStyle={{
+        color: colors.text,
+        fontFamily: FONT_FAMILIES.semibold,
+        fontSize: 13,
+        fontWeight: 'normal',
+      }}
+      style={{
+        width: options.length * (24 + 60 * fontScale),
+        maxWidth: '100%',
+        height: Math.max(44, 26 * fontScale),
+      }}
+    />
+  );
+}
