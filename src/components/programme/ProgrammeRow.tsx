@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDayLabel, useTimeFormatter } from '~/data/query.clock';
+import { useChannelName, usePhase } from '~/data/query.guide';
+import { useSetting, useSystemValue } from '~/data/query.settings';
+import { getFullTitle } from '~/domain/programmeText';
+import { getGenre } from '~/domain/search';
+import type { Programme } from '~/domain/types';
+
+import { CalendarButton } from './CalendarButton';
+import { MarkBadge } from './MarkBadge';
+import { ReminderButton } from './ReminderButton';
+import { AppText } from '../common/AppText';
+import { openProgramme } from '../common/navigation';
+import { ProgressBar } from '../common/ProgressBar';
+import { joinLabel, Touchable } from '../common/Touchable';
+import { useIsCompact } from '../common/useIsCompact';
+
+/** A `schedule` row stands under its channel and day. An `airing` row names both. */
+export type ProgrammeRowVariant = 'schedule' | 'airing';
+
+type Props = { programme: Programme; variant: ProgrammeRowVariant };
+
+/** Wide enough for "00:00", "Tomorrow" and "10:00 pm" respectively. */
+const TIME_COLUMN_WIDTHS = { schedule: 46, airing: 64, clock12: 70 };
+
+export const ProgrammeRow = memo(function ProgrammeRow({
+  programme,
+  variant,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatTimeRange } = useTimeFormatter();
+  const isCompact = useIsCompact();
+  const columnWidth = TIME_COLUMN_WIDTHS[useSetting('clock24') ? variant : 'clock12'];
+  const fontScale = useSystemValue('fontScale');
+  const phase = usePhase(programme);
+  const day = useDayLabel(programme.start);
+  const channelName = useChannelName(programme.channelId);
+
+  const isAiring = variant === 'airing';
+  const title = getFullTitle(programme);
+  const genre = getGenre(programme);
+  const caption = isAiring ? channelName : genre && t(`genre.${genre}`);
+  const color = phase === 'ended' ? 'muted' : 'text';
+  const label = joinLabel(
+    title,
+    isAiring && day,
+    formatTimeRange(programme),
+    caption,
+    programme.mark && t(`programme.mark.${programme.mark}`),
+    phase === 'current' && t('channel.onNow'),
+    phase === 'ended' && t('programme.ended')
+  );
+
+  return (
+    <View className="flex-row items-center pr-1">
+      <Touchable
+        label={label}
+        className={`flex-1 gap-x-3 py-2.5 pl-3 ${isCompact ? '' : 'flex-row items-center'}`}
+        onPress={() => openProgramme(programme.id)}>
+        <View
+          className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-3' : ''}
+          style={{ minWidth: columnWidth * fontScale }}>
+          <AppText variant="label" color={color}>
+            {formatTime(programme.start)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {isAiring ? day : formatTime(programme.end)}
+          </AppText>
+        </View>
+        <View className="shrink grow gap-0.5">
+          <AppText variant="label" color={color} numberOfLines={3}>
+            {title}
+          </AppText>
+          {(programme.mark !== null || caption !== null) && (
+            <View className="flex-row flex-wrap items-center gap-x-1.5">
+              {programme.mark && <MarkBadge mark={programme.mark} />}
+              <AppText variant="caption" color="muted" className="shrink">
+                {caption}
+              </AppText>
+            </View>
+          )}
+          {phase === 'current' && (
+            <View className="pr-1 pt-1">
+              <ProgressBar programme={programme} />
+            </View>
+          )}
+        </View>
+      </Touchable>
+      <View className={isCompact ? '' : 'flex-row'}>
+        <ReminderButton programme={programme} variant="icon" />
+        <CalendarButton programme={programme} variant="icon" />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApp } from '~/data/appContext';
+import { useClockValue, useTimeFormatter } from '~/data/query.clock';
+import { useHasReminder } from '~/data/query.reminders';
+import { useSetting } from '~/data/query.settings';
+import { getFullTitle } from '~/domain/programmeText';
+import type { Programme } from '~/domain/types';
+
+import { IconButton } from '../common/IconButton';
+import { PillButton } from '../common/PillButton';
+import { cancelReminderWithUndo, setReminderWithFeedback } from '../reminders/reminderFeedback';
+
+export type ProgrammeActionProps = {
+  programme: Programme;
+  variant: 'icon' | 'pill';
+  /** Runs before the action. A sheet closes itself here, so that it does not cover the toast. */
+  onPress?(): void;
+};
+
+export function ReminderButton({
+  programme,
+  variant,
+  onPress,
+}: ProgrammeActionProps): ReactElement {
+  const { t } = useTranslation();
+  const app = useApp();
+  const time = useTimeFormatter().formatTime(programme.start);
+  const minutes = useSetting('leadMinutes');
+  const hasStarted = useClockValue((now) => programme.start <= now);
+  const isOn = useHasReminder(programme.id) && !hasStarted;
+
+  function getText(): string {
+    if (hasStarted) return t('reminder.alreadyStarted');
+    if (isOn) return t('reminder.cancelAction');
+    return minutes === 0 ? t('reminder.remindAtStart') : t('reminder.remindBefore', { minutes });
+  }
+
+  const buttonProps = {
+    role: 'switch',
+    'aria-checked': isOn,
+    disabled: hasStarted,
+    icon: isOn ? 'notifications' : 'notifications-outline',
+    label: t(isOn ? 'reminder.cancel' : 'reminder.set', { title: getFullTitle(programme), time }),
+    onPress(): void {
+      onPress?.();
+      app.services.device.playHaptic();
+      void (isOn
+        ? cancelReminderWithUndo(app, programme.id)
+        : setReminderWithFeedback(app, programme));
+    },
+  } as const;
+
+  if (variant === 'icon') return <IconButton color={isOn ? 'primary' : 'muted'} {...buttonProps} />;
+  return <PillButton variant={isOn ? 'tinted' : 'primary'} text={getText()} {...buttonProps} />;
+}
