@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions } from 'react-native';
+
+import { useFavouriteChannels } from '~/data/query.favourites';
+import { useSystemValue } from '~/data/query.settings';
+
+import { FavouriteCard } from './FavouriteCard';
+import { EmptyCard } from '../common/EmptyCard';
+
+const CARD_WIDTH = 264;
+/** Leaves the edge of the next card in view. */
+const SIDE_CLEARANCE = 56;
+
+export function FavouriteCards(): ReactElement {
+  const { t } = useTranslation();
+  const channels = useFavouriteChannels();
+  const width = Math.min(
+    CARD_WIDTH * useSystemValue('fontScale'),
+    useWindowDimensions().width - SIDE_CLEARANCE
+  );
+
+  const [firstChannel] = channels;
+  if (!firstChannel) return <EmptyCard icon="star-outline" text={t('home.noFavourites')} />;
+  if (channels.length === 1) return <FavouriteCard channel={firstChannel} />;
+  // Unlike LegendList, FlatList stretches the cards to the height of the tallest.
+  return (
+    <FlatList
+      horizontal
+      data={channels}
+      renderItem={({ item }) => <FavouriteCard channel={item} width={width} />}
+      initialNumToRender={3}
+      windowSize={5}
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-3 px-4"
+    />
+  );
+}
