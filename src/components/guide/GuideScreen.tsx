@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDateStatus } from '~/data/query.cache';
+import { useToday } from '~/data/query.clock';
+import { useChannelListings } from '~/data/query.guide';
+import { useSetting } from '~/data/query.settings';
+import type { GuideFilter } from '~/domain/guideFilter';
+import { GUIDE_VIEWS, type GuideView } from '~/domain/settings';
+import { listGuideDates } from '~/domain/time';
+import type { WibDate } from '~/domain/types';
+
+import { DateChips, FilterChips } from './GuideChips';
+import { GuideContent } from './GuideContent';
+import { LoadStatusView } from '../common/LoadStatusView';
+import { OfflineBanner } from '../common/OfflineBanner';
+import { Screen, ScreenTitle } from '../common/Screen';
+import { SegmentedChoice } from '../common/SegmentedChoice';
+
+function GuideBrowser({ initialView }: { initialView: GuideView }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [view, setView] = useState(initialView);
+  const [filter, setFilter] = useState<GuideFilter>('all');
+  const [selectedDate, setSelectedDate] = useState<WibDate>();
+  // After midnight the selected date can have left the guide.
+  const date = listGuideDates(today).find((candidate) => candidate === selectedDate) ?? today;
+  const status = useDateStatus(date);
+  const listings = useChannelListings(date);
+
+  const viewOptions = GUIDE_VIEWS.map((value) => ({ value, label: t(`guide.view.${value}`) }));
+  return (
+    <Screen hasTabBar isFullWidth>
+      <ScreenTitle text={t('tabs.guide')}>
+        <SegmentedChoice options={viewOptions} selectedValue={view} onSelect={setView} />
+      </ScreenTitle>
+      <DateChips today={today} date={date} onSelect={setSelectedDate} />
+      {status === 'ready' ? (
+        <>
+          <FilterChips listings={listings} filter={filter} onSelect={setFilter} />
+          <OfflineBanner date={date} className="mx-4 mb-1" />
+          <GuideContent
+            view={view}
+            date={date}
+            listings={listings}
+            filter={filter}
+            onClearFilter={() => setFilter('all')}
+            onSelectDate={setSelectedDate}
+          />
+        </>
+      ) : (
+        <LoadStatusView status={status} />
+      )}
+    </Screen>
+  );
+}
+
+export function GuideScreen(): ReactElement {
+  const defaultView = useSetting('defaultView');
+  // The tab stays mounted, so the key makes a new default take effect at once.
+  return <GuideBrowser key={defaultView} initialView={defaultView} />;
+}
