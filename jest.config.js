@@ -28,6 +28,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/src/services/native/*.test.ts'],
   };
 }

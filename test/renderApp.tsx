@@ -1,0 +1,35 @@
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppContext } from '~/data/appContext';
+import { createApp } from '~/data/createApp';
+
+import { flushTasks, installFakeClock } from './clock';
+import { createFakeServices } from './fakes/fakeServices';
+import { FakeWebView } from './fakes/FakeWebView';
+
+/** Renders the real routes on fakes. A second call on the same `services` is a restart. */
+export async function renderApp(initialUrl = '/', services = createFakeServices()) {
+  await cleanup();
+  const app = createApp({ ...services, WebView: FakeWebView });
+  const wrapper = ({ children }) => <AppContext value={app}>{children}</AppContext>;
+  await renderRouter('./src/app', { initialUrl, wrapper });
+  await settleScreen();
+  return app;
+}
+
+/** Runs `change`, then lets actions finish and lists lay out their rows. */
+export async function settleScreen(change = () => undefined) {
+  await act(async () => {
+    await change();
+    await flushTasks();
+  });
+  await act(flushTasks);
+}
+
+export async function pressControl(label) {
+  await fireEvent.press(screen.getByLabelText(label));
+  await settleScreen();
+}
+
+beforeEach(() => installFakeClock());
