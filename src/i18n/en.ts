@@ -29,7 +29,8 @@ export const english = {
     unavailableTitle: 'Could not load the schedule',
     unavailableBody: 'Check your internet connection and try again.',
     noSchedule: 'Schedule not available yet',
-    noScheduleBody: 'Channels often publish only a few days ahead. Check again later.',
+    noScheduleBody: 'Channels often publish only a few days ahead.',
+    checkAgain: 'Check again',
     writeFailed: 'Could not save to this phone. Free up some storage to keep your changes.',
     crashTitle: 'Something went wrong',
     crashBody: 'Your favourites and reminders are safe.',
@@ -76,7 +77,7 @@ export const english = {
   },
   search: {
     field: 'Search channels or programmes',
-    placeholder: 'Channel or programme',
+    placeholder: 'Channel or title',
     clear: 'Clear search',
     channels: 'Channels',
     programmes: 'Programmes',

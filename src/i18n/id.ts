@@ -31,7 +31,8 @@ export const indonesian: typeof english = {
     unavailableTitle: 'Jadwal gagal dimuat',
     unavailableBody: 'Periksa koneksi internet, lalu coba lagi.',
     noSchedule: 'Jadwal belum tersedia',
-    noScheduleBody: 'Biasanya jadwal baru terbit beberapa hari sebelum tayang. Cek lagi nanti.',
+    noScheduleBody: 'Biasanya jadwal baru terbit beberapa hari sebelum tayang.',
+    checkAgain: 'Cek lagi',
     writeFailed:
       'Gagal menyimpan di ponsel ini. Kosongkan sedikit memori agar perubahanmu tersimpan.',
     crashTitle: 'Terjadi kesalahan',
@@ -79,7 +80,7 @@ export const indonesian: typeof english = {
   },
   search: {
     field: 'Cari saluran atau acara',
-    placeholder: 'Saluran atau acara',
+    placeholder: 'Saluran / acara',
     clear: 'Hapus pencarian',
     channels: 'Saluran',
     programmes: 'Acara',

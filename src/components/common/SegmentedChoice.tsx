@@ -1,6 +1,7 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useSystemValue } from '~/data/query.settings';
 import { useColors } from '~/theme/ThemeProvider';
@@ -16,6 +17,8 @@ declare module '@react-native-segmented-control/segmented-control' {
   }
 }
 
+const FONT_SIZE = 13;
+
 export function SegmentedChoice<Value>({
   options,
   selectedValue,
@@ -24,6 +27,8 @@ export function SegmentedChoice<Value>({
   const { t } = useTranslation();
   const colors = useColors();
   const fontScale = useSystemValue('fontScale');
+  // Only the Android control follows the system text size by itself.
+  const fontSize = Platform.OS === 'android' ? FONT_SIZE : FONT_SIZE * fontScale;
   const labels = options.map((option) => option.label);
   return (
     <SegmentedControl
@@ -38,12 +43,12 @@ export function SegmentedChoice<Value>({
       }}
       backgroundColor={colors.tint}
       tintColor={colors.card}
-      fontStyle={{ color: colors.muted, fontFamily: FONT_FAMILIES.regular, fontSize: 13 }}
+      fontStyle={{ color: colors.muted, fontFamily: FONT_FAMILIES.regular, fontSize }}
       // Android drops a custom font family when the weight is bold.
       activeFontStyle={{
         color: colors.text,
         fontFamily: FONT_FAMILIES.semibold,
-        fontSize: 13,
+        fontSize,
         fontWeight: 'normal',
       }}
       style={{

@@ -1,6 +1,5 @@
 import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useTimeFormatter } from '~/data/query.clock';
 import { GENRES } from '~/domain/genre';
@@ -20,15 +19,13 @@ export function DateChips({ today, date, onSelect }: DateChipsProps): ReactEleme
     label: formatDate(value, today),
   }));
   return (
-    <View className="pt-2">
-      <ChipRow
-        label={t('guide.dates')}
-        variant="filled"
-        options={options}
-        selectedValue={date}
-        onSelect={onSelect}
-      />
-    </View>
+    <ChipRow
+      label={t('guide.dates')}
+      variant="filled"
+      options={options}
+      selectedValue={date}
+      onSelect={onSelect}
+    />
   );
 }
 

@@ -7,8 +7,29 @@ import type { WibDate } from '~/domain/types';
 
 import { GuideGrid } from './grid/GuideGrid';
 import { GuideList } from './GuideList';
+import { LoadStatusView } from '../common/LoadStatusView';
 import { MessageView } from '../common/MessageView';
 import { PillButton } from '../common/PillButton';
+import { useGuideRefresh } from '../common/useGuideRefresh';
+
+function EmptyDateView(): ReactElement {
+  const { t } = useTranslation();
+  const { isRefreshing, startRefresh } = useGuideRefresh('all');
+  if (isRefreshing) return <LoadStatusView status="loading" />;
+  return (
+    <MessageView
+      icon="calendar-clear-outline"
+      title={t('status.noSchedule')}
+      body={t('status.noScheduleBody')}>
+      <PillButton
+        variant="secondary"
+        icon="refresh"
+        text={t('status.checkAgain')}
+        onPress={startRefresh}
+      />
+    </MessageView>
+  );
+}
 
 type Props = {
   view: GuideView;
@@ -30,15 +51,7 @@ export function GuideContent({
   const { t } = useTranslation();
   const matches = useMemo(() => filterListings(listings, filter), [listings, filter]);
 
-  if (listings.every(({ schedule }) => schedule.length === 0)) {
-    return (
-      <MessageView
-        icon="calendar-clear-outline"
-        title={t('status.noSchedule')}
-        body={t('status.noScheduleBody')}
-      />
-    );
-  }
+  if (listings.every(({ schedule }) => schedule.length === 0)) return <EmptyDateView />;
   if (matches.length === 0) {
     const message =
       filter === 'favourites'

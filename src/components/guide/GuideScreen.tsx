@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDateStatus } from '~/data/query.cache';
 import { useToday } from '~/data/query.clock';
 import { useChannelListings } from '~/data/query.guide';
-import { useSetting } from '~/data/query.settings';
+import { useSetting, useSystemValue } from '~/data/query.settings';
 import type { GuideFilter } from '~/domain/guideFilter';
 import { GUIDE_VIEWS, type GuideView } from '~/domain/settings';
 import { listGuideDates } from '~/domain/time';
@@ -17,9 +18,13 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { Screen, ScreenTitle } from '../common/Screen';
 import { SegmentedChoice } from '../common/SegmentedChoice';
 
+/** From this width the dates share the title's line, which leaves room for rows in landscape. */
+const WIDE_HEADER_WIDTH = 600;
+
 function GuideBrowser({ initialView }: { initialView: GuideView }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isWide = useWindowDimensions().width / useSystemValue('fontScale') >= WIDE_HEADER_WIDTH;
   const [view, setView] = useState(initialView);
   const [filter, setFilter] = useState<GuideFilter>('all');
   const [selectedDate, setSelectedDate] = useState<WibDate>();
@@ -28,13 +33,15 @@ function GuideBrowser({ initialView }: { initialView: GuideView }): ReactElement
   const status = useDateStatus(date);
   const listings = useChannelListings(date);
 
+  const dateChips = <DateChips today={today} date={date} onSelect={setSelectedDate} />;
   const viewOptions = GUIDE_VIEWS.map((value) => ({ value, label: t(`guide.view.${value}`) }));
   return (
     <Screen hasTabBar isFullWidth>
       <ScreenTitle text={t('tabs.guide')}>
+        {isWide && <View className="flex-1">{dateChips}</View>}
         <SegmentedChoice options={viewOptions} selectedValue={view} onSelect={setView} />
       </ScreenTitle>
-      <DateChips today={today} date={date} onSelect={setSelectedDate} />
+      {!isWide && <View className="pt-2">{dateChips}</View>}
       {status === 'ready' ? (
         <>
           <FilterChips listings={listings} filter={filter} onSelect={setFilter} />

@@ -19,7 +19,7 @@ import { cancelReminderWithUndo } from '../reminders/reminderFeedback';
 
 function renderCancelBackground(): ReactElement {
   return (
-    <View className="w-32 items-center justify-center bg-live">
+    <View className="m-1 w-32 items-center justify-center rounded-2xl bg-live">
       <Icon name="notifications-off" color="onPrimary" />
     </View>
   );

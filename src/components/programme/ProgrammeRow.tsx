@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useDayLabel, useTimeFormatter } from '~/data/query.clock';
 import { useChannelName, usePhase } from '~/data/query.guide';
@@ -26,6 +26,22 @@ type Props = { programme: Programme; variant: ProgrammeRowVariant };
 /** Wide enough for "00:00", "Tomorrow" and "10:00 pm" respectively. */
 const TIME_COLUMN_WIDTHS = { schedule: 46, airing: 64, clock12: 70 };
 
+/** The screen's edges, the row's padding and its two buttons. */
+const FIXED_WIDTH = 148;
+const MIN_TITLE_WIDTH = 120;
+
+/** The times move above the title when they would leave it too little width. */
+function useRowLayout(variant: ProgrammeRowVariant): {
+  timeColumnWidth: number;
+  isStacked: boolean;
+} {
+  const fontScale = useSystemValue('fontScale');
+  const timeColumnWidth =
+    TIME_COLUMN_WIDTHS[useSetting('clock24') ? variant : 'clock12'] * fontScale;
+  const titleWidth = useWindowDimensions().width - FIXED_WIDTH - timeColumnWidth;
+  return { timeColumnWidth, isStacked: titleWidth < MIN_TITLE_WIDTH * fontScale };
+}
+
 export const ProgrammeRow = memo(function ProgrammeRow({
   programme,
   variant,
@@ -33,8 +49,7 @@ export const ProgrammeRow = memo(function ProgrammeRow({
   const { t } = useTranslation();
   const { formatTime, formatTimeRange } = useTimeFormatter();
   const isCompact = useIsCompact();
-  const columnWidth = TIME_COLUMN_WIDTHS[useSetting('clock24') ? variant : 'clock12'];
-  const fontScale = useSystemValue('fontScale');
+  const { timeColumnWidth, isStacked } = useRowLayout(variant);
   const phase = usePhase(programme);
   const day = useDayLabel(programme.start);
   const channelName = useChannelName(programme.channelId);
@@ -43,6 +58,7 @@ export const ProgrammeRow = memo(function ProgrammeRow({
   const title = getFullTitle(programme);
   const genre = getGenre(programme);
   const caption = isAiring ? channelName : genre && t(`genre.${genre}`);
+  const endText = (isStacked ? '– ' : '') + formatTime(programme.end);
   const color = phase === 'ended' ? 'muted' : 'text';
   const label = joinLabel(
     title,
@@ -58,16 +74,16 @@ export const ProgrammeRow = memo(function ProgrammeRow({
     <View className="flex-row items-center pr-1">
       <Touchable
         label={label}
-        className={`flex-1 gap-x-3 py-2.5 pl-3 ${isCompact ? '' : 'flex-row items-center'}`}
+        className={`flex-1 gap-x-3 py-2.5 pl-3 ${isStacked ? '' : 'flex-row items-center'}`}
         onPress={() => openProgramme(programme.id)}>
         <View
-          className={isCompact ? 'flex-row flex-wrap items-baseline gap-x-3' : ''}
-          style={{ minWidth: columnWidth * fontScale }}>
+          className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-1.5' : ''}
+          style={{ minWidth: isStacked ? 0 : timeColumnWidth }}>
           <AppText variant="label" color={color}>
             {formatTime(programme.start)}
           </AppText>
           <AppText variant="caption" color="muted">
-            {isAiring ? day : formatTime(programme.end)}
+            {isAiring ? day : endText}
           </AppText>
         </View>
         <View className="shrink grow gap-0.5">

@@ -4,7 +4,7 @@ import type { IconName } from '../common/Icon';
 
 export const GENRE_ICONS: Record<Genre, IconName> = {
   football: 'football',
-  badminton: 'medal',
+  badminton: 'shuttlecock',
   motorsport: 'speedometer',
   sport: 'basketball',
   news: 'newspaper',

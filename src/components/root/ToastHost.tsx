@@ -21,8 +21,8 @@ function renderToast({
   if (!isVisible) return null;
   return (
     <View className="w-full max-w-content px-4">
-      <View className="flex-row flex-wrap items-center gap-x-3 rounded-card bg-primary px-4 py-1">
-        <AppText role="alert" color="onPrimary" className="shrink py-2.5">
+      <View className="flex-row flex-wrap items-center gap-x-3 rounded-card bg-text px-4 py-1">
+        <AppText role="alert" color="onPrimary" className="shrink grow basis-3/5 py-2.5">
           {text1}
         </AppText>
         {action && (

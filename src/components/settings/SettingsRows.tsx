@@ -41,7 +41,7 @@ export function ButtonRow({
         <View className={`flex-1 gap-x-2 ${isCompact ? '' : 'flex-row items-center'}`}>
           <RowLabel {...labelProps} />
           {value !== undefined && (
-            <AppText color="muted" className={isCompact ? 'pl-[34px]' : 'max-w-[50%] text-right'}>
+            <AppText color="muted" className={isCompact ? 'pl-[34px]' : 'shrink-0'}>
               {value}
             </AppText>
           )}

@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { AppState, Platform } from 'react-native';
+import { AppState, PixelRatio, Platform } from 'react-native';
 
 import type { Device } from '../services';
 
@@ -15,6 +15,8 @@ export function createDevice(): Device {
   return {
     // On Android, `languageCode` can be the obsolete code `in` for Indonesian. The tag has `id`.
     getLanguageCode: () => getLocales()[0].languageTag.split('-')[0] ?? null,
+
+    getFontScale: () => PixelRatio.getFontScale(),
 
     subscribeToResume(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
