@@ -1,12 +1,16 @@
+import './textScale.css';
+
 import { registerApp } from '~/registerApp';
 import type { SendRequest } from '~/services/http/httpGuideSource';
 import { createDevice } from '~/services/native/device';
 import { createMmkvStorage } from '~/services/native/mmkvStorage';
 import { createNetworkMonitor } from '~/services/native/networkMonitor';
 import { USER_STORAGE_ID } from '~/services/native/resourceNames';
+import type { Services } from '~/services/services';
 
 import { createBrowserCalendar } from './browserCalendar';
 import { createBrowserDialogs } from './browserDialogs';
+import { loadBrowserGuideStorage } from './browserGuideStorage';
 import { createBrowserScheduler } from './browserScheduler';
 import { BrowserWebView } from './BrowserWebView';
 import { createDevGuide } from '../devGuide';
@@ -22,9 +26,8 @@ const requestedMode = new URLSearchParams(location.search).get('fixture');
 const fixtureMode = FIXTURE_MODES.find((mode) => mode === requestedMode) ?? 'normal';
 const { guideSource, guideStorageId } = createDevGuide(sendRequest, () => fixtureMode);
 
-registerApp({
+const services: Omit<Services, 'guideStorage'> = {
   guideSource,
-  guideStorage: createMmkvStorage(guideStorageId),
   userStorage: createMmkvStorage(USER_STORAGE_ID),
   reminderScheduler: createBrowserScheduler(),
   calendarGateway: createBrowserCalendar(),
@@ -38,4 +41,8 @@ registerApp({
   // A closed page cannot run, so the preview has no background task.
   backgroundRefresh: { defineTask: () => undefined, setEnabled: async () => undefined },
   WebView: BrowserWebView,
-});
+};
+
+void loadBrowserGuideStorage(guideStorageId).then((guideStorage) =>
+  registerApp({ ...services, guideStorage })
+);
