@@ -4,11 +4,16 @@ export function removeDuplicateIds<Item extends { id: string }>(items: readonly 
   return items.filter((item) => !seenIds.has(item.id) && seenIds.add(item.id));
 }
 
-/** Caches the result of `compute` for as long as its immutable argument is referenced. */
-export function memoizeByReference<Key extends object, Value>(
-  compute: (key: Key) => Value
+type ResultCache<Key, Value> = {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): void;
+};
+
+/** Caches each result of `compute` for the lifetime of the returned function. */
+export function memoize<Key, Value>(
+  compute: (key: Key) => Value,
+  results: ResultCache<Key, Value> = new Map()
 ): (key: Key) => Value {
-  const results = new WeakMap<Key, Value>();
   return (key) => {
     const cachedResult = results.get(key);
     if (cachedResult !== undefined) return cachedResult;
@@ -16,6 +21,13 @@ export function memoizeByReference<Key extends object, Value>(
     results.set(key, result);
     return result;
   };
+}
+
+/** Caches the result of `compute` for as long as its immutable argument is referenced. */
+export function memoizeByReference<Key extends object, Value>(
+  compute: (key: Key) => Value
+): (key: Key) => Value {
+  return memoize(compute, new WeakMap());
 }
 
 /** Keeps the order of `items`, within each group and among the groups. */
