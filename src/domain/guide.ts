@@ -1,6 +1,6 @@
 import { memoizeByReference } from './collections';
 import {
-  compareByStart,
+  concatSchedules,
   findCurrentProgramme,
   findNextProgramme,
   type ProgrammePhase,
@@ -35,18 +35,21 @@ function getDaySchedule(day: GuideDay, channelId: string): Schedule {
 }
 
 /** A programme across midnight counts once: the date on which it starts has the valid record. */
-function appendDay(earlier: Schedule, day: GuideDay, channelId: string): Schedule {
-  const later = getDaySchedule(day, channelId);
-  if (earlier.length === 0) return later;
-
-  const overruns = earlier.filter((programme) => programme.end > day.start);
-  const isRepeated = (programme: Programme): boolean =>
-    overruns.some((overrun) => programme.start < day.start || overrun.id === programme.id);
-  return [...earlier, ...later.filter((programme) => !isRepeated(programme))].sort(compareByStart);
-}
-
 function mergeDays(days: readonly GuideDay[], channelId: string): Schedule {
-  return days.reduce((merged, day) => appendDay(merged, day, channelId), EMPTY_SCHEDULE);
+  let merged = EMPTY_SCHEDULE;
+  /** The part of `merged` that can still be running when the next date starts. */
+  let candidates = EMPTY_SCHEDULE;
+  for (const day of days) {
+    const overruns = candidates.filter((programme) => programme.end > day.start);
+    let schedule = getDaySchedule(day, channelId);
+    if (overruns.length > 0) {
+      const overrunIds = overruns.map(({ id }) => id);
+      schedule = schedule.filter(({ id, start }) => start >= day.start && !overrunIds.includes(id));
+    }
+    merged = concatSchedules(merged, schedule);
+    candidates = overruns.concat(schedule);
+  }
+  return merged;
 }
 
 /** Returns the channel's programmes that overlap `range`, parsing only the dates that it needs. */
@@ -57,7 +60,7 @@ export function getChannelSchedule(guide: Guide, channelId: string, range: TimeR
 
   // A feed may list a programme only under the date on which it starts.
   const ownSchedule = mergeDays(daysInRange, channelId);
-  const isRangeStartCovered = ownSchedule[0] !== undefined && ownSchedule[0].start <= range.start;
+  const isRangeStartCovered = findCurrentProgramme(ownSchedule, range.start) !== undefined;
   const schedule = isRangeStartCovered ? ownSchedule : mergeDays(days, channelId);
 
   const overlapping = schedule.filter((programme) => isOverlapping(programme, range));
@@ -108,9 +111,10 @@ export function getPhase(guide: Guide, programme: Programme, now: Instant): Prog
 }
 
 /** Returns each cached programme of a known channel once, by channel. It parses every date. */
-export const listAllProgrammes = memoizeByReference((guide: Guide): readonly Programme[] =>
-  [...guide.channels.keys()].flatMap((channelId) => mergeDays(guide.days, channelId))
-);
+export const listAllProgrammes = memoizeByReference((guide: Guide): readonly Programme[] => {
+  const schedules = [...guide.channels.keys()].map((channelId) => mergeDays(guide.days, channelId));
+  return EMPTY_SCHEDULE.concat(...schedules);
+});
 
 /** Searches the date of `expectedStart` first, so that the other dates stay unparsed. */
 export function findProgramme(

@@ -18,6 +18,15 @@ export function groupIntoSchedules(programmes: readonly Programme[]): Map<string
   return schedules;
 }
 
+/** Sorts only when the two schedules interleave. Returns `second` itself when `first` is empty. */
+export function concatSchedules(first: Schedule, second: Schedule): Schedule {
+  const lastProgramme = first.at(-1);
+  if (!lastProgramme) return second;
+  const programmes = first.concat(second);
+  const isSorted = !second[0] || compareByStart(lastProgramme, second[0]) <= 0;
+  return isSorted ? programmes : programmes.sort(compareByStart);
+}
+
 /** When several programmes contain `now`, the one that started last is current. */
 export function findCurrentProgramme(schedule: Schedule, now: Instant): Programme | undefined {
   return schedule.findLast((programme) => programme.start <= now && now < programme.end);

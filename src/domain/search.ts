@@ -11,12 +11,13 @@ import {
 } from './textMatch';
 import type { Channel, Instant, Programme } from './types';
 
-type TitleEntry = { text: SearchableText; programmes: Programme[] };
+/** The programmes that share a title, episode title and category, and therefore a genre. */
+type TitleEntry = { text: SearchableText; programmes: [Programme, ...Programme[]] };
 
-/** A week repeats most titles, so each distinct title is normalized and matched once. */
+/** A week repeats most titles, so each distinct title is normalized, matched and classified once. */
 const indexTitles = memoizeByReference((guide: Guide): TitleEntry[] => {
-  const groups = groupBy(listAllProgrammes(guide), ({ title, episodeTitle }) =>
-    episodeTitle ? `${title}\n${episodeTitle}` : title
+  const groups = groupBy(listAllProgrammes(guide), ({ title, episodeTitle, category }) =>
+    episodeTitle || category ? `${title}\n${episodeTitle ?? ''}\n${category ?? ''}` : title
   );
   return [...groups.values()].map((programmes) => ({
     text: createSearchableText(programmes[0].title, programmes[0].episodeTitle),
@@ -30,9 +31,14 @@ const getChannelText = memoizeByReference((channel: Channel) =>
 
 export const getGenre = memoizeByReference((programme: Programme) => classifyGenre(programme));
 
-/** Keeps the current and upcoming programmes, each once, in start order. */
-function selectFromNow(guide: Guide, programmes: readonly Programme[], now: Instant): Programme[] {
-  const remaining = programmes.filter((programme) => getPhase(guide, programme, now) !== 'ended');
+/** Returns the current and upcoming programmes of `entries`, each once, in start order. */
+function selectFromNow(guide: Guide, entries: readonly TitleEntry[], now: Instant): Programme[] {
+  const remaining: Programme[] = [];
+  for (const { programmes } of entries) {
+    for (const programme of programmes) {
+      if (getPhase(guide, programme, now) !== 'ended') remaining.push(programme);
+    }
+  }
   return removeDuplicateIds(remaining).sort(
     (first, second) => first.start - second.start || compareText(first.channelId, second.channelId)
   );
@@ -44,11 +50,7 @@ export function listMatchingProgrammes(
   now: Instant
 ): Programme[] {
   const entries = indexTitles(guide).filter((entry) => isMatch(entry.text));
-  return selectFromNow(
-    guide,
-    entries.flatMap((entry) => entry.programmes),
-    now
-  );
+  return selectFromNow(guide, entries, now);
 }
 
 export function searchProgrammes(guide: Guide, query: string, now: Instant): Programme[] {
@@ -61,10 +63,8 @@ export function searchChannels(guide: Guide, query: string): Channel[] {
 }
 
 export function listGenreProgrammes(guide: Guide, genre: Genre, now: Instant): Programme[] {
-  const programmes = listAllProgrammes(guide).filter(
-    (programme) => programme.end > now && getGenre(programme) === genre
-  );
-  return selectFromNow(guide, programmes, now);
+  const entries = indexTitles(guide).filter((entry) => getGenre(entry.programmes[0]) === genre);
+  return selectFromNow(guide, entries, now);
 }
 
 export function listOtherAirings(guide: Guide, programme: Programme, now: Instant): Programme[] {

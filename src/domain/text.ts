@@ -23,5 +23,6 @@ export function isSameTitle(first: string, second: string): boolean {
 }
 
 export function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }

@@ -24,21 +24,24 @@ function createSpacedPattern(word: string): string {
   return `(?:^| )${[...word].join(' ?')}`;
 }
 
+function createWordMatcher(word: string): TextMatcher {
+  const pattern = new RegExp(createSpacedPattern(word));
+  return (text) =>
+    text.compact.includes(word) && (text.words.includes(word) || pattern.test(text.words));
+}
+
+function combineMatchers(first: TextMatcher, second: TextMatcher): TextMatcher {
+  return (text) => first(text) && second(text);
+}
+
 /**
  * Every word of `query` must occur, in any order. A match that spans words must begin where a
  * word begins: "motogp" finds "Moto GP", and "psm" does not find "Tips Memasak".
  */
 export function createSubstringMatcher(query: string): TextMatcher {
-  const terms = splitQuery(query).map((word) => ({
-    word,
-    pattern: new RegExp(createSpacedPattern(word)),
-  }));
-  return (text) =>
-    terms.length > 0 &&
-    terms.every(
-      ({ word, pattern }) =>
-        text.compact.includes(word) && (text.words.includes(word) || pattern.test(text.words))
-    );
+  const words = splitQuery(query);
+  if (words.length === 0) return () => false;
+  return words.map(createWordMatcher).reduce(combineMatchers);
 }
 
 /** Like the substring matcher, but "persi" does not match "Persija". */
