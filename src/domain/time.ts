@@ -14,7 +14,10 @@ const WIB_OFFSET_MS = 7 * HOUR_MS;
 const GUIDE_DATE_COUNT = 7;
 
 export function getWibDate(instant: Instant): WibDate {
-  return dayjs.utc(instant + WIB_OFFSET_MS).format('YYYY-MM-DD');
+  return dayjs
+    .utc(instant + WIB_OFFSET_MS)
+    .toISOString()
+    .slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the range from 00:00 WIB on `date` to 00:00 WIB on the next date. */

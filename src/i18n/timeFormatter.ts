@@ -3,7 +3,7 @@ import 'dayjs/locale/id';
 import type { TFunction } from 'i18next';
 
 import type { Language } from '~/domain/settings';
-import { addDays, getWibDate, MINUTE_MS } from '~/domain/time';
+import { DAY_MS, getDateRange, getWibDate, MINUTE_MS } from '~/domain/time';
 import type { Instant, TimeRange, WibDate } from '~/domain/types';
 
 const ZONE_NAMES: Partial<Record<string, string>> = {
@@ -38,8 +38,23 @@ export type TimeFormatter = {
   formatDuration(durationMs: number): string;
 };
 
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+// Each row and grid block calls these two, and dayjs's `format` is several times slower.
 function getDeviceDate(instant: Instant): string {
-  return dayjs(instant).format('YYYY-MM-DD');
+  const time = dayjs(instant);
+  return `${time.year()}-${padNumber(time.month() + 1)}-${padNumber(time.date())}`;
+}
+
+function getDeviceTime(instant: Instant, clock24: boolean): string {
+  const time = dayjs(instant);
+  const hour = time.hour();
+  const minuteText = padNumber(time.minute());
+  return clock24
+    ? `${padNumber(hour)}:${minuteText}`
+    : `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'am' : 'pm'}`;
 }
 
 export function createTimeFormatter(
@@ -47,16 +62,16 @@ export function createTimeFormatter(
   language: Language,
   clock24: boolean
 ): TimeFormatter {
-  const formatTime = (instant: Instant): string =>
-    dayjs(instant).format(clock24 ? 'HH:mm' : 'h:mm a');
+  const formatTime = (instant: Instant): string => getDeviceTime(instant, clock24);
   const formatCalendarDate = (date: string, template: string): string =>
     dayjs.utc(date).locale(language).format(template);
   const formatLongDate = (date: string): string => formatCalendarDate(date, 'dddd, D MMMM');
 
   function formatDate(date: string, today: string): string {
     if (date === today) return t('time.today');
-    if (date === addDays(today, 1)) return t('time.tomorrow');
-    if (date === addDays(today, -1)) return t('time.yesterday');
+    const offsetMs = getDateRange(date).start - getDateRange(today).start;
+    if (offsetMs === DAY_MS) return t('time.tomorrow');
+    if (offsetMs === -DAY_MS) return t('time.yesterday');
     return formatCalendarDate(date, 'ddd D');
   }
 
