@@ -118,9 +118,13 @@ export function createGuideStore(cache: GuideCache): GuideStore {
   ): void {
     const schedules = groupIntoSchedules(programmes);
     const lastEnd = programmes.reduce((latest, { end }) => Math.max(latest, end), 0);
+    const isChanged = programmes.length > 0 && cache.writeContent(date, [...schedules.values()]);
+    const { days } = guide$.peek();
+    const otherDays = days.filter((day) => day.date !== date);
+    // Content that was stored without its fetch record is unchanged, and yet not in the guide.
+    const isMissing = programmes.length > 0 && otherDays.length === days.length;
     batch(() => {
-      if (programmes.length > 0 && cache.writeContent(date, [...schedules.values()])) {
-        const otherDays = guide$.peek().days.filter((day) => day.date !== date);
+      if (isChanged || isMissing) {
         updateGuide({ days: sortDays([...otherDays, createDay(date, lastEnd, schedules)]) });
       }
       updateFetchRecord(date, { ...changes, itemCount: programmes.length, lastEnd });
