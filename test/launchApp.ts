@@ -1,6 +1,8 @@
 import { createApp } from '~/data/createApp';
+import { findProgramme, findProgrammeOnAir } from '~/domain/guide';
+import { compareReminders, isActive } from '~/domain/reminders';
 
-import { flushTasks, installFakeClock } from './clock';
+import { finishAction, flushTasks, installFakeClock } from './clock';
 import { createFakeServices } from './fakes/fakeServices';
 
 let stopRunningApp = null;
@@ -22,6 +24,39 @@ export async function launchApp(services = createFakeServices()) {
   };
   await flushTasks();
   return app;
+}
+
+export function getProgramme(app, programmeId) {
+  return findProgramme(app.stores.guideStore.getGuide(), programmeId, Date.now());
+}
+
+export function getProgrammeOnAir(app, channelId) {
+  return findProgrammeOnAir(app.stores.guideStore.getGuide(), channelId, app.stores.now$.peek());
+}
+
+export function getFetchRecord(app, resource) {
+  return app.stores.guideStore.fetchRecords$.peek()[resource];
+}
+
+export function listActiveReminders(app) {
+  return app.stores.reminders$.peek().filter(isActive).sort(compareReminders);
+}
+
+export function listPendingNotifications(app) {
+  return [...app.services.reminderScheduler.pending.values()];
+}
+
+export function listRequestedDates(services) {
+  return services.guideSource.fetchDay.mock.calls.map(([date]) => date);
+}
+
+export function setReminder(app, programmeId) {
+  return finishAction(app.actions.setReminder(getProgramme(app, programmeId)));
+}
+
+/** Fetches every date, as pull to refresh does. */
+export function refetchGuide(app) {
+  return finishAction(app.actions.refreshGuide('all'));
 }
 
 beforeEach(() => installFakeClock());

@@ -38,3 +38,15 @@ export const PROGRAMMES = [
   createRecord('quiz', 'trans7', 'Lapor Pak', '21:30', '22:45'),
   createRecord('race', 'trans7', 'MotoGP Mandalika', `${TOMORROW} 14:00`, `${TOMORROW} 16:00`),
 ];
+
+/** Returns `count` consecutive 30-minute records from `start`, with the ids `<title>-0` onward. */
+export function createAirings(title, channelId, start, count) {
+  const formatIso = (index) => new Date(parseWib(start) + index * 30 * 60_000).toISOString();
+  return Array.from({ length: count }, (_, index) => ({
+    id: `${title}-${index}`,
+    channelId,
+    title,
+    start: formatIso(index),
+    end: formatIso(index + 1),
+  }));
+}

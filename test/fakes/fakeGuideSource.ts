@@ -10,6 +10,8 @@ export function createFakeGuideSource({ channels, programmes }) {
     return { status: 'modified', records, version: null };
   }
 
+  const replyGates = new Map();
+
   const source = {
     channels,
     programmes,
@@ -19,6 +21,7 @@ export function createFakeGuideSource({ channels, programmes }) {
     listsOnlyUnderStartDate: false,
     fetchChannels: jest.fn(async () => createReply('channels', parseChannels(source.channels))),
     fetchDay: jest.fn(async (date) => {
+      if (replyGates.has(date)) await replyGates.get(date);
       const range = getDateRange(date);
       const isListed = (programme) =>
         source.listsOnlyUnderStartDate
@@ -26,6 +29,12 @@ export function createFakeGuideSource({ channels, programmes }) {
           : isOverlapping(programme, range);
       return createReply(date, parseProgrammes(source.programmes).filter(isListed));
     }),
+    /** Blocks the replies for `date` until the returned function is called. */
+    deferReply(date) {
+      const { promise, resolve } = Promise.withResolvers();
+      replyGates.set(date, promise);
+      return resolve;
+    },
     updateProgramme(id, changes) {
       source.programmes = source.programmes.map((record) =>
         record.id === id ? { ...record, ...changes } : record
