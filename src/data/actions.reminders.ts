@@ -6,6 +6,7 @@ import {
   MAX_REMINDER_COUNT,
   replaceReminder,
   setReminderState,
+  updateProgrammeIds,
 } from '~/domain/reminders';
 import type { Programme, Reminder } from '~/domain/types';
 import { type NotificationEvent, PermissionDenied } from '~/services/reminderScheduler';
@@ -43,14 +44,19 @@ export function createReminderActions(
     if (!(await ensureNotificationPermission())) return { status: 'denied' };
 
     // The prompt can stay open for minutes, so the transaction checks the state again.
-    return runTransaction(async ({ reminders, context, commitReminders }) => {
+    return runTransaction(async ({ reminders: storedReminders, context, commitReminders }) => {
       if (programme.start <= context.now) return { status: 'alreadyStarted' };
-      if (!findActiveReminder(reminders, programme.id)) {
+      // During a refresh, a reminder can still hold the previous id of `programme`.
+      const reminders = updateProgrammeIds(storedReminders, context);
+      if (findActiveReminder(reminders, programme.id)) {
+        await commitReminders(reminders);
+      } else {
         if (isLimitReached(reminders)) return { status: 'limitReached' };
         const reminder = createReminder(reminders, programme, null, context);
         const errors = await commitReminders(replaceReminder(reminders, reminder));
         if (errors.has(reminder.id)) {
-          await commitReminders(setReminderState(reminders$.peek(), [reminder.id], 'cancelled'));
+          // It is removed, because the state `cancelled` would exclude the airing from follows.
+          await commitReminders(reminders$.peek().filter(({ id }) => id !== reminder.id));
           return {
             status: errors.get(reminder.id) instanceof PermissionDenied ? 'denied' : 'failed',
           };
@@ -75,13 +81,14 @@ export function createReminderActions(
         return reminder;
       }),
 
-    restoreReminder: ({ id, state }) =>
+    restoreReminder: ({ id, state, startSnapshot }) =>
       runTransaction(async ({ reminders, commitReminders }) => {
         const reminder = reminders.find((candidate) => candidate.id === id);
         // A follow may have taken the free slot, and reconciliation takes it back.
         const manualReminders = reminders.filter(({ followId }) => followId === null);
         if (reminder?.state !== 'cancelled' || isLimitReached(manualReminders)) return;
-        await commitReminders(setReminderState(reminders, [id], state));
+        const hasMoved = reminder.startSnapshot !== startSnapshot;
+        await commitReminders(setReminderState(reminders, [id], hasMoved ? 'scheduled' : state));
       }),
 
     async handleNotificationEvent({ type, notificationId, programmeId }) {

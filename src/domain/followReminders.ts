@@ -23,24 +23,26 @@ function compareAirings(first: Programme, second: Programme): number {
 /**
  * Returns the next airings of `follow` that the viewer has not cancelled. The follow's reminders
  * in `unmatchedReminders` are included, so that a cleared cache or a changed schedule loses none.
+ * A fired airing is kept beyond the count, or it would notify again when it is selected again.
  */
 function selectAirings(
   follow: Follow,
-  cancelledProgrammeIds: ReadonlySet<string>,
+  statesByProgrammeId: ReadonlyMap<string, Reminder['state']>,
   unmatchedReminders: readonly Reminder[],
   { guide, now }: ReminderContext
 ): Airing[] {
   const ownReminders = unmatchedReminders.filter(({ followId }) => followId === follow.id);
-  const listSnapshots = (isScheduleChanged: boolean): Programme[] =>
-    ownReminders
-      .filter((reminder) => reminder.isScheduleChanged === isScheduleChanged)
-      .map(getSnapshotProgramme);
+  const uncachedAirings = ownReminders
+    .filter(({ isScheduleChanged }) => !isScheduleChanged)
+    .map(getSnapshotProgramme);
 
-  const nextAirings = [...listFollowAirings(guide, follow, now), ...listSnapshots(false)]
-    .filter((programme) => !cancelledProgrammeIds.has(programme.id))
+  const nextAirings = [...listFollowAirings(guide, follow, now), ...uncachedAirings]
+    .filter(({ id }) => statesByProgrammeId.get(id) !== 'cancelled')
     .sort(compareAirings)
-    .slice(0, AIRINGS_PER_FOLLOW);
-  return [...nextAirings, ...listSnapshots(true)].map((programme) => ({
+    .filter(
+      ({ id }, index) => index < AIRINGS_PER_FOLLOW || statesByProgrammeId.get(id) === 'fired'
+    );
+  return [...nextAirings, ...ownReminders.map(getSnapshotProgramme)].map((programme) => ({
     ...programme,
     followId: follow.id,
   }));
@@ -56,8 +58,8 @@ export function applyFollows(
   follows: readonly Follow[],
   context: ReminderContext
 ): Reminder[] {
-  const cancelledProgrammeIds = new Set(
-    reminders.filter(({ state }) => state === 'cancelled').map(({ programmeId }) => programmeId)
+  const statesByProgrammeId = new Map(
+    reminders.map(({ programmeId, state }) => [programmeId, state])
   );
   const manualProgrammeIds = new Set(
     reminders
@@ -70,7 +72,7 @@ export function applyFollows(
   );
   const airings = removeDuplicateIds(
     follows.flatMap((follow) =>
-      selectAirings(follow, cancelledProgrammeIds, unmatchedReminders, context)
+      selectAirings(follow, statesByProgrammeId, unmatchedReminders, context)
     )
   )
     .filter((airing) => !manualProgrammeIds.has(airing.id))

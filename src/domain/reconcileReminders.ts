@@ -19,8 +19,10 @@ function markFiredWhenDue(reminder: Reminder, now: Instant): Reminder {
 function updateSnapshot(
   reminder: Reminder,
   programme: Programme | undefined,
-  { guide }: ReminderContext
+  { guide, now }: ReminderContext
 ): Reminder {
+  // An ended snapshot is not looked up, so the absence of `programme` is no schedule change.
+  if (reminder.endSnapshot <= now) return reminder;
   if (!programme) {
     const isDateCached = findDay(guide, reminder.startSnapshot) !== undefined;
     return { ...reminder, isScheduleChanged: isDateCached };
@@ -55,6 +57,26 @@ function updateReminder(
     : reminder;
 }
 
+function updateReminders(
+  previousReminders: readonly Reminder[],
+  follows: readonly Follow[],
+  context: ReminderContext
+): Reminder[] {
+  const programmes = matchSnapshots(context.guide, previousReminders, context.now);
+  const unmatchedReminders: Reminder[] = [];
+  const updatedReminders = previousReminders.map((previous) => {
+    const reminder = updateReminder(previous, programmes.get(previous), context);
+    if (isActive(reminder) && !programmes.has(previous)) unmatchedReminders.push(reminder);
+    return reminder;
+  });
+  const reminders = applyFollows(updatedReminders, unmatchedReminders, follows, context);
+
+  // A removed reminder releases its programme, which an unmatched reminder may then follow.
+  const remainingIds = new Set(reminders.map(({ id }) => id));
+  const hasRemoval = previousReminders.some(({ id }) => !remainingIds.has(id));
+  return hasRemoval ? updateReminders(reminders, follows, context) : reminders;
+}
+
 /**
  * Brings the reminders into agreement with the guide, the follows, the lead time and the clock.
  * The returned reminders describe the state after `calls` have succeeded, so a second run on them
@@ -65,19 +87,12 @@ export function reconcileReminders(
   follows: readonly Follow[],
   context: ReminderContext
 ): Reconciliation {
-  const { guide, now } = context;
+  const { now } = context;
   // An expired reminder is kept until its programme is pruned, for a tap on its notification.
   const retainedReminders = previousReminders.filter(
     (reminder) => reminder.endSnapshot >= getPruneCutoff(now)
   );
-  const programmes = matchSnapshots(guide, retainedReminders, now);
-  const unmatchedReminders: Reminder[] = [];
-  const updatedReminders = retainedReminders.map((previous) => {
-    const reminder = updateReminder(previous, programmes.get(previous), context);
-    if (isActive(reminder) && !programmes.has(previous)) unmatchedReminders.push(reminder);
-    return reminder;
-  });
-  const reminders = applyFollows(updatedReminders, unmatchedReminders, follows, context);
+  const reminders = updateReminders(retainedReminders, follows, context);
 
   const activeIds = new Set(reminders.filter(isActive).map((reminder) => reminder.id));
   const cancelCalls = previousReminders

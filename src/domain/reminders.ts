@@ -1,5 +1,5 @@
 import type { Guide } from './guide';
-import { createSnapshot, getSnapshotRange } from './programmeSnapshot';
+import { createSnapshot, getSnapshotRange, matchSnapshots } from './programmeSnapshot';
 import { isOverlapping, MINUTE_MS } from './time';
 import type { Instant, Programme, Reminder } from './types';
 
@@ -26,6 +26,18 @@ export function findActiveReminder(
   programmeId: string
 ): Reminder | undefined {
   return reminders.find((reminder) => reminder.programmeId === programmeId && isActive(reminder));
+}
+
+/** Gives each reminder the id under which the guide now lists its programme. */
+export function updateProgrammeIds(
+  reminders: readonly Reminder[],
+  { guide, now }: ReminderContext
+): Reminder[] {
+  const programmes = matchSnapshots(guide, reminders, now);
+  return reminders.map((reminder) => ({
+    ...reminder,
+    programmeId: programmes.get(reminder)?.id ?? reminder.programmeId,
+  }));
 }
 
 /** Appends `reminder` and removes any other reminder of its programme. */
