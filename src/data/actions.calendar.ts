@@ -45,6 +45,8 @@ export function createCalendarActions({
   async function createEvent(programme: Programme, location: string): Promise<AddToCalendarResult> {
     if (!(await ensurePermission())) return 'denied';
 
+    // During a refresh, a link can still hold the previous id of `programme`.
+    await updateOutdatedLinks();
     const link = findCalendarLink(calendarLinks$.peek(), programme);
     if (
       link &&
