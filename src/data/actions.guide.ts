@@ -73,7 +73,8 @@ export function createGuideActions(
       const day = guideStore.getGuide().days.find((candidate) => candidate.date === date);
       const schedules = day && day.lastEnd >= cutoff ? [...day.getSchedules().values()] : [];
       const remaining = schedules.flat().filter((programme) => programme.end >= cutoff);
-      if (remaining.length > 0) guideStore.saveDay(date, remaining, {});
+      // The version described the whole reply, so it cannot revalidate a pruned date.
+      if (remaining.length > 0) guideStore.saveDay(date, remaining, { version: null });
       // An empty yesterday keeps its fetch record, or it would be requested again until 06:00.
       else if (day || date < lastAffectedDate) guideStore.removeResources([date]);
     }
