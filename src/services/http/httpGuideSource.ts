@@ -15,6 +15,12 @@ function createHeaders(cachedVersion: FeedVersion | null): Headers {
   return headers;
 }
 
+function assertReplySize(byteCount: number): void {
+  if (byteCount > FEED_LIMITS.replyBytes) {
+    throw new Error(`The feed reply exceeds the limit of ${FEED_LIMITS.replyBytes} bytes`);
+  }
+}
+
 /** Counts decompressed bytes as they arrive, because Content-Length can be absent or smaller. */
 async function readLimitedText(body: ReadableStream<Uint8Array>): Promise<string> {
   const reader = body.getReader();
@@ -23,9 +29,7 @@ async function readLimitedText(body: ReadableStream<Uint8Array>): Promise<string
   let byteCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     byteCount += chunk.value.byteLength;
-    if (byteCount > FEED_LIMITS.replyBytes) {
-      throw new Error(`The feed reply exceeds the limit of ${FEED_LIMITS.replyBytes} bytes`);
-    }
+    assertReplySize(byteCount);
     text += decoder.decode(chunk.value, { stream: true });
   }
   return text + decoder.decode();
@@ -53,6 +57,7 @@ export function createHttpGuideSource(baseUrl: string, sendRequest: SendRequest)
       if (!response.ok || !response.body) {
         throw new Error(`GET ${url} returned status ${response.status}`);
       }
+      assertReplySize(Number(response.headers.get('Content-Length')));
       return {
         status: 'modified',
         records: parseRecords(JSON.parse(await readLimitedText(response.body))),
