@@ -14,7 +14,7 @@ export function isOpenableLiveUrl(text: string): boolean {
  * `sctv.co.id` and `trans7.co.id` are different sites.
  */
 export function getSiteDomain(url: string): string {
-  return new URL(url).hostname.toLowerCase().replace(/^(www|m)\./, '');
+  return new URL(url).hostname.toLowerCase().replace(/^(www|m)\.(?=.+\.)/, '');
 }
 
 export function decideNavigation(
