@@ -96,6 +96,7 @@ export const english = {
     noLiveLink: 'No official live link',
     onNow: 'On now',
     next: 'Next at {{time}}: {{title}}',
+    nextOnDay: '{{day}} at {{time}}: {{title}}',
     nextHours: 'Next {{hours}} hours',
     shareText: '{{channel}} – on now: {{title}}, {{times}}',
     notFound: 'Channel not available',

@@ -99,6 +99,7 @@ export const indonesian: typeof english = {
     noLiveLink: 'Belum ada tautan siaran resmi',
     onNow: 'Sedang tayang',
     next: 'Berikutnya pukul {{time}}: {{title}}',
+    nextOnDay: '{{day}} pukul {{time}}: {{title}}',
     nextHours: '{{hours}} jam berikutnya',
     shareText: '{{channel}} – sedang tayang: {{title}}, {{times}}',
     notFound: 'Saluran tidak tersedia',

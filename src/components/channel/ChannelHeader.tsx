@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,7 +14,11 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { ShareButton } from '../common/ShareButton';
 import { useIsCompact } from '../common/useIsCompact';
 
-export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
+export const ChannelHeader = memo(function ChannelHeader({
+  channel,
+}: {
+  channel: Channel;
+}): ReactElement {
   const { t } = useTranslation();
   const { actions } = useApp();
   const today = useToday();
@@ -36,4 +40,4 @@ export function ChannelHeader({ channel }: { channel: Channel }): ReactElement {
       <OfflineBanner date={today} />
     </View>
   );
-}
+});

@@ -8,6 +8,8 @@ type Props<Item> = Pick<
   | 'ListHeaderComponent'
   | 'refreshControl'
   | 'stickyHeaderIndices'
+  | 'keyboardDismissMode'
+  | 'keyboardShouldPersistTaps'
   | 'maintainVisibleContentPosition'
 > & {
   items: readonly Item[];
@@ -50,8 +52,6 @@ export function VirtualList<Item extends ListItem>({
       getItemType={getItemType}
       itemsAreEqual={areItemsEqual}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       style={LIST_STYLE}
       contentContainerStyle={CONTENT_STYLE}
       {...props}

@@ -28,7 +28,7 @@ function renderItem({ item }: { item: Item }): ReactElement {
     case 'reminder':
       return (
         <CardRow position={item.position}>
-          <ReminderRow reminder={item.reminder} />
+          <ReminderRow {...item.reminder} />
         </CardRow>
       );
     case 'disclosure':

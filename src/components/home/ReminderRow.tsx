@@ -25,11 +25,8 @@ function renderCancelBackground(): ReactElement {
   );
 }
 
-export const ReminderRow = memo(function ReminderRow({
-  reminder,
-}: {
-  reminder: Reminder;
-}): ReactElement {
+/** The props are the reminder's fields, because each reconciliation replaces its object. */
+export const ReminderRow = memo(function ReminderRow(reminder: Reminder): ReactElement {
   const { t } = useTranslation();
   const app = useApp();
   const programme = getSnapshotProgramme(reminder);

@@ -53,8 +53,17 @@ export const SearchResults = memo(function SearchResults({
     [channels, programmes, query, t]
   );
 
-  if (items.length > 0)
-    return <VirtualList scrollResetKey={query} items={items} renderItem={renderItem} />;
+  if (items.length > 0) {
+    return (
+      <VirtualList
+        scrollResetKey={query}
+        items={items}
+        renderItem={renderItem}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    );
+  }
   return (
     <NoResultsView
       icon="search-outline"
