@@ -1,8 +1,9 @@
-import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppContext } from '~/data/appContext';
 import { createApp } from '~/data/createApp';
+import { parseProgrammes } from '~/domain/feedRecords';
 
 import { flushTasks, installFakeClock } from './clock';
 import { createFakeServices } from './fakes/fakeServices';
@@ -27,9 +28,17 @@ export async function settleScreen(change = () => undefined) {
   await act(flushTasks);
 }
 
-export async function pressControl(label) {
-  await fireEvent.press(screen.getByLabelText(label));
-  await settleScreen();
+/** Sets a reminder on each of `programmeIds`, as the starting state of a test. */
+export async function seedReminders({ actions, services }, programmeIds) {
+  const programmes = parseProgrammes(services.guideSource.programmes);
+  await settleScreen(async () => {
+    for (const programmeId of programmeIds) {
+      await actions.setReminder(programmes.find(({ id }) => id === programmeId));
+    }
+  });
 }
 
-beforeEach(() => installFakeClock());
+beforeEach(() => {
+  jest.clearAllMocks();
+  installFakeClock();
+});

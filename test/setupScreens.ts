@@ -2,6 +2,8 @@ import 'expo-router/testing-library';
 
 import { ScrollView, View } from 'react-native';
 
+import './consoleGuard';
+
 // The import above installs an inert Reanimated mock. The grid and the swipe need the real one.
 jest.dontMock('react-native-reanimated');
 

@@ -1,0 +1,68 @@
+import { isHiddenFromAccessibility, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+/** The label of a programme row or a grid block has a time range. */
+const PROGRAMME_LABEL = /, \d\d:\d\d–\d\d:\d\d.*$/;
+
+export function getLabel({ props }) {
+  return props['aria-label'] ?? props.accessibilityLabel;
+}
+
+export function getText(node) {
+  return typeof node === 'string' ? node : node.children.map(getText).join('');
+}
+
+export function getStyle(element) {
+  return StyleSheet.flatten(element.props.style) ?? {};
+}
+
+/** Returns the ancestors of `element`, the nearest first. */
+export function listAncestors({ parent }) {
+  return parent ? [parent, ...listAncestors(parent)] : [];
+}
+
+/** Returns the sum of the `top` or `left` styles of `element` and its ancestors. */
+export function getOffset(element, edge) {
+  const elements = [element, ...listAncestors(element)];
+  return elements.reduce((offset, item) => offset + (getStyle(item)[edge] ?? 0), 0);
+}
+
+/** Returns the matching elements of the focused screen. */
+export function listElements(isMatch) {
+  return screen.root.queryAll((element) => isMatch(element) && !isHiddenFromAccessibility(element));
+}
+
+/** A recycling list positions its rows, so their order in the tree is not their visible order. */
+function sortByPosition(elements) {
+  return elements.toSorted((first, second) => getOffset(first, 'top') - getOffset(second, 'top'));
+}
+
+/** Returns the screen reader labels that match `pattern`, from top to bottom. */
+export function listLabels(pattern) {
+  return sortByPosition(screen.queryAllByLabelText(pattern)).map(getLabel);
+}
+
+export function listHeadings() {
+  return sortByPosition(screen.queryAllByRole('heading')).map(getText);
+}
+
+/** Returns the label of each programme up to its time range, from top to bottom. */
+export function listProgrammes() {
+  return listLabels(PROGRAMME_LABEL).map((label) => label.replace(PROGRAMME_LABEL, ''));
+}
+
+/** Returns all that the focused screen shows or speaks, with text that only the eye gets. */
+export function listScreenStrings() {
+  const texts = screen.root.queryAll(
+    ({ type, parent }) => type === 'Text' && !isHiddenFromAccessibility(parent)
+  );
+  return [...texts.map(getText), ...listLabels(/./)];
+}
+
+/** Returns the distance in dp from the ruler's tick with `tickText` to the now-line. */
+export function measureNowLine(tickText) {
+  const { parent: centringView } = screen.getByTestId('now-line');
+  const lineX = getOffset(centringView, 'left') + getStyle(centringView).width / 2;
+  const [tick] = centringView.parent.queryAll((element) => getText(element) === tickText);
+  return lineX - getOffset(tick, 'left');
+}
