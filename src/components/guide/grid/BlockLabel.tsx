@@ -13,7 +13,7 @@ const MIN_TEXT_WIDTH = 36;
 const HORIZONTAL_INSETS = 14;
 const BELL_WIDTH = 16;
 
-type Props = {
+export type BlockLabelProps = {
   context: GridContext;
   programme: Programme;
   title: string;
@@ -32,7 +32,7 @@ export function BlockLabel({
   width,
   hasReminder,
   isDimmed,
-}: Props): ReactElement {
+}: BlockLabelProps): ReactElement {
   const { t, formatter, styles, fontScale } = context;
   const bell = hasReminder && <Icon name="notifications" size={12} color="primary" />;
   if (width < MIN_TEXT_WIDTH * fontScale) {
@@ -49,16 +49,22 @@ export function BlockLabel({
   const markText = programme.mark && t(`programme.mark.${programme.mark}`);
   const badgeStyle =
     programme.mark === 'live' && !isDimmed ? styles.liveBadge : styles.outlinedBadge;
+  const time = hasWidthFor(timeText) && <GridText style={styles.detail}>{timeText}</GridText>;
+  const badge = markText !== null && hasWidthFor(`${timeText} ${markText} `) && (
+    <GridText style={badgeStyle}>{markText}</GridText>
+  );
   return (
     <View style={[styles.label, { width: width - HORIZONTAL_INSETS }]}>
       <GridText style={isDimmed ? styles.mutedTitle : styles.title}>{title}</GridText>
-      <View style={styles.detailRow}>
-        {bell}
-        {hasWidthFor(timeText) && <GridText style={styles.detail}>{timeText}</GridText>}
-        {markText !== null && hasWidthFor(`${timeText} ${markText} `) && (
-          <GridText style={badgeStyle}>{markText}</GridText>
-        )}
-      </View>
+      {bell || badge ? (
+        <View style={styles.detailRow}>
+          {bell}
+          {time}
+          {badge}
+        </View>
+      ) : (
+        time
+      )}
     </View>
   );
 }

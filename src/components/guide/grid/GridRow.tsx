@@ -12,7 +12,7 @@ import { CANVAS_WIDTH } from './gridMetrics';
 import { GridText } from './GridText';
 import { ProgrammeBlock } from './ProgrammeBlock';
 import { StickyLabel } from './StickyLabel';
-import type { Span, TimeWindow } from './useGridWindow';
+import type { Span } from './useGridWindow';
 
 type Props = {
   context: GridContext;
@@ -20,18 +20,12 @@ type Props = {
   channelName: string;
   schedule: Schedule;
   dateRange: TimeRange;
-  timeWindow: TimeWindow;
+  mountedSpan: Span;
   filter: GuideFilter;
 };
 
 function isInSpan(block: GridBlock, span: Span): boolean {
   return block.left < span.end && block.left + block.width > span.start;
-}
-
-/** Returns the most of `block` that can be in view until the time window changes. */
-function getVisibleWidth(block: GridBlock, leftEdge: Span): number {
-  const hiddenWidth = isInSpan(block, leftEdge) ? Math.max(0, leftEdge.start - block.left) : 0;
-  return block.width - hiddenWidth;
 }
 
 export const GridRow = memo(function GridRow({
@@ -40,7 +34,7 @@ export const GridRow = memo(function GridRow({
   channelName,
   schedule,
   dateRange,
-  timeWindow,
+  mountedSpan,
   filter,
 }: Props): ReactElement {
   const { t, styles, viewportWidth } = context;
@@ -58,7 +52,7 @@ export const GridRow = memo(function GridRow({
         </StickyLabel>
       )}
       {blocks
-        .filter((block) => isInSpan(block, timeWindow.mounted))
+        .filter((block) => isInSpan(block, mountedSpan))
         .map((block) => (
           <ProgrammeBlock
             key={block.programme.id}
@@ -67,8 +61,6 @@ export const GridRow = memo(function GridRow({
             channelName={channelName}
             isCurrent={block.programme === currentProgramme}
             isDimmed={!isFilterMatch(block.programme, filter)}
-            labelWidth={Math.min(viewportWidth, getVisibleWidth(block, timeWindow.leftEdge))}
-            isSticky={isInSpan(block, timeWindow.leftEdge)}
           />
         ))}
     </View>

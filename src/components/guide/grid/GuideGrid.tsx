@@ -13,6 +13,7 @@ import { useGridContext } from './gridContext';
 import { CANVAS_WIDTH, getGridMetrics } from './gridMetrics';
 import { GridRow } from './GridRow';
 import { JumpButtons } from './JumpButtons';
+import { LeftEdgeContext } from './PositionedLabel';
 import { TimeRuler } from './TimeRuler';
 import { useRowWindow, useTimeWindow } from './useGridWindow';
 import { useTimeScroll } from './useTimeScroll';
@@ -97,20 +98,22 @@ export function GuideGrid({ date, listings, filter, onSelectDate }: Props): Reac
           showsHorizontalScrollIndicator={false}
           // Android's stretch effect would need a layer as tall as all the rows.
           overScrollMode="never">
-          <View style={{ width: CANVAS_WIDTH }}>
-            {rows.map(({ channel, schedule, top }) => (
-              <GridRow
-                key={channel.id}
-                context={context}
-                top={top}
-                channelName={channel.name}
-                schedule={schedule}
-                dateRange={dateRange}
-                timeWindow={timeWindow}
-                filter={filter}
-              />
-            ))}
-          </View>
+          <LeftEdgeContext value={timeWindow.leftEdge}>
+            <View style={{ width: CANVAS_WIDTH }}>
+              {rows.map(({ channel, schedule, top }) => (
+                <GridRow
+                  key={channel.id}
+                  context={context}
+                  top={top}
+                  channelName={channel.name}
+                  schedule={schedule}
+                  dateRange={dateRange}
+                  mountedSpan={timeWindow.mounted}
+                  filter={filter}
+                />
+              ))}
+            </View>
+          </LeftEdgeContext>
         </Animated.ScrollView>
       </Animated.ScrollView>
       <View
@@ -126,7 +129,6 @@ export function GuideGrid({ date, listings, filter, onSelectDate }: Props): Reac
       <JumpButtons
         context={context}
         dateRange={dateRange}
-        viewportWidth={viewportWidth}
         onJumpToNow={date === today ? scrollToNow : () => onSelectDate(today)}
         onJump={scrollToOffset}
       />

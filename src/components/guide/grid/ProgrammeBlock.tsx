@@ -5,41 +5,26 @@ import { useHasReminder } from '~/data/query.reminders';
 import type { GridBlock } from '~/domain/gridLayout';
 import { getFullTitle } from '~/domain/programmeText';
 
-import { BlockLabel } from './BlockLabel';
 import type { GridContext } from './gridContext';
-import { StickyLabel } from './StickyLabel';
+import { PositionedLabel } from './PositionedLabel';
 import { openProgramme, openProgrammeSheet } from '../../common/navigation';
 import { joinLabel } from '../../common/Touchable';
 
 type Props = GridBlock & {
   context: GridContext;
   channelName: string;
-  labelWidth: number;
   isCurrent: boolean;
   isDimmed: boolean;
-  /** True when the block can be at the left edge of the viewport. Only then is it animated. */
-  isSticky: boolean;
 };
 
 export const ProgrammeBlock = memo(function ProgrammeBlock(props: Props): ReactElement {
-  const { context, programme, left, width, channelName, labelWidth, isCurrent, isDimmed } = props;
+  const { context, programme, left, width, channelName, isCurrent, isDimmed } = props;
   const { t, formatter, styles } = context;
   const hasReminder = useHasReminder(programme.id);
   const title = getFullTitle(programme);
   const times = formatter.formatTimeRange(programme);
   const openActions = (): void => openProgrammeSheet(programme.id);
 
-  const label = (
-    <BlockLabel
-      context={context}
-      programme={programme}
-      title={title}
-      times={times}
-      width={labelWidth}
-      hasReminder={hasReminder}
-      isDimmed={isDimmed}
-    />
-  );
   return (
     <Pressable
       role="button"
@@ -65,13 +50,16 @@ export const ProgrammeBlock = memo(function ProgrammeBlock(props: Props): ReactE
         pressed && styles.pressedBlock,
         { left, width },
       ]}>
-      {props.isSticky ? (
-        <StickyLabel context={context} left={left} width={width}>
-          {label}
-        </StickyLabel>
-      ) : (
-        label
-      )}
+      <PositionedLabel
+        context={context}
+        programme={programme}
+        title={title}
+        times={times}
+        left={left}
+        width={width}
+        hasReminder={hasReminder}
+        isDimmed={isDimmed}
+      />
     </Pressable>
   );
 });

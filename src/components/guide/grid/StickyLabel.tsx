@@ -4,7 +4,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import type { GridContext } from './gridContext';
 
 /** The label leaves the viewport with the last part of its block. */
-const MIN_VISIBLE_WIDTH = 40;
+export const MIN_VISIBLE_WIDTH = 40;
 
 type Props = { context: GridContext; left: number; width: number; children: ReactNode };
 

@@ -9,11 +9,11 @@ export type Span = { start: number; end: number };
 
 export type TimeWindow = {
   mounted: Span;
-  /** Where the left edge of the viewport can be until the window changes. */
-  leftEdge: Span;
+  /** The scroll offset, rounded down to `TIME_STEP`. */
+  leftEdge: number;
 };
 
-const TIME_STEP = TICK_WIDTH;
+export const TIME_STEP = TICK_WIDTH;
 const TIME_OVERSCAN = TICK_WIDTH;
 const ROW_STEP = 2;
 const ROW_OVERSCAN = 2;
@@ -46,7 +46,7 @@ export function useTimeWindow(
         start: start - TIME_OVERSCAN,
         end: start + TIME_STEP + viewportWidth + TIME_OVERSCAN,
       },
-      leftEdge: { start, end: start + TIME_STEP },
+      leftEdge: start,
     }),
     [start, viewportWidth]
   );
