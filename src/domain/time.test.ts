@@ -13,8 +13,8 @@ const ZONES = ['Asia/Jakarta', 'Asia/Jayapura', 'America/New_York', 'Pacific/Kir
 describe.each(ZONES)('in the device zone %s', (zone) => {
   beforeEach(() => setDeviceTimeZone(zone));
 
-  test('getWibDate agrees with the timezone plugin', () => {
-    assert(
+  test('getWibDate agrees with the timezone plugin', async () => {
+    await assert(
       property(instants, (instant) => {
         expect(getWibDate(instant)).toBe(dayjs(instant).tz('Asia/Jakarta').format('YYYY-MM-DD'));
       }),
@@ -22,8 +22,8 @@ describe.each(ZONES)('in the device zone %s', (zone) => {
     );
   });
 
-  test('a date starts at the midnight of the timezone plugin', () => {
-    assert(
+  test('a date starts at the midnight of the timezone plugin', async () => {
+    await assert(
       property(instants, (instant) => {
         const expected = dayjs.tz(getWibDate(instant), 'Asia/Jakarta').valueOf();
         expect(getDateRange(getWibDate(instant)).start).toBe(expected);

@@ -144,8 +144,8 @@ describe('any sources', () => {
     { maxLength: 4 }
   );
 
-  test('give a sorted schedule with no overlap', () => {
-    assert(
+  test('give a sorted schedule with no overlap', async () => {
+    await assert(
       property(sourceLists, (sources) => {
         const { schedule } = mergeSources(...sources);
         schedule.forEach(({ start, end }, index) => {
@@ -157,8 +157,8 @@ describe('any sources', () => {
     );
   });
 
-  test('have each programme written or counted as dropped', () => {
-    assert(
+  test('have each programme written or counted as dropped', async () => {
+    await assert(
       property(sourceLists, (sources) => {
         const { schedule, dropCounts } = mergeSources(...sources);
         const dropCount = Object.values(dropCounts).reduce((sum, count) => sum + count);

@@ -41,9 +41,9 @@ test.each([
   expect(parseXmltvTime(text)).toBeNull();
 });
 
-test('recovers any instant from its local time and offset', () => {
+test('recovers any instant from its local time and offset', async () => {
   const offsets = integer({ min: -12 * 60, max: 14 * 60 });
-  assert(
+  await assert(
     property(instants, offsets, (instant, offsetMinutes) => {
       const localTime = dayjs.utc(instant).add(offsetMinutes, 'minute').format('YYYYMMDDHHmmss');
       const offset = dayjs.utc(0).add(Math.abs(offsetMinutes), 'minute').format('HHmm');
@@ -55,7 +55,7 @@ test('recovers any instant from its local time and offset', () => {
   );
 });
 
-test('reads any prefix as the UTC start of its period', () => {
+test('reads any prefix as the UTC start of its period', async () => {
   const prefixes = constantFrom(
     ['YYYY', 'year'],
     ['YYYYMM', 'month'],
@@ -63,7 +63,7 @@ test('reads any prefix as the UTC start of its period', () => {
     ['YYYYMMDDHH', 'hour'],
     ['YYYYMMDDHHmm', 'minute']
   );
-  assert(
+  await assert(
     property(instants, prefixes, (instant, [format, unit]) => {
       const time = dayjs.utc(instant);
       expect(parseXmltvTime(time.format(format))).toBe(time.startOf(unit).valueOf());
@@ -72,9 +72,9 @@ test('reads any prefix as the UTC start of its period', () => {
   );
 });
 
-test('accepts exactly the dates that exist', () => {
+test('accepts exactly the dates that exist', async () => {
   const years = integer({ min: 1990, max: 2110 });
-  assert(
+  await assert(
     property(
       years,
       integer({ min: 0, max: 13 }),
