@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { advanceClockTo } from './clock';
 import { settleScreen } from './renderApp';
-import { listElements } from './screenQueries';
+import { isSwitchOn, listElements } from './screenQueries';
 
 const SEARCH_DEBOUNCE_MS = 150;
 
@@ -20,8 +20,7 @@ export async function pressControl(label) {
 }
 
 export function toggleSwitch(label) {
-  const element = screen.getByLabelText(label);
-  return sendEvent(element, 'valueChange', !element.props.value);
+  return sendEvent(screen.getByLabelText(label), 'valueChange', !isSwitchOn(label));
 }
 
 export function selectSegment(label) {

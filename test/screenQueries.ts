@@ -16,6 +16,12 @@ export function getStyle(element) {
   return StyleSheet.flatten(element.props.style) ?? {};
 }
 
+/** The native switch names its value `on` on Android and `value` on iOS. */
+export function isSwitchOn(label) {
+  const { on, value } = screen.getByLabelText(label).props;
+  return on ?? value;
+}
+
 /** Returns the ancestors of `element`, the nearest first. */
 export function listAncestors({ parent }) {
   return parent ? [parent, ...listAncestors(parent)] : [];
@@ -51,7 +57,7 @@ export function listProgrammes() {
   return listLabels(PROGRAMME_LABEL).map((label) => label.replace(PROGRAMME_LABEL, ''));
 }
 
-/** Returns all that the focused screen shows or speaks, with text that only the eye gets. */
+/** Returns the texts and labels of the focused screen, including `aria-hidden` ruler ticks. */
 export function listScreenStrings() {
   const texts = screen.root.queryAll(
     ({ type, parent }) => type === 'Text' && !isHiddenFromAccessibility(parent)

@@ -4,7 +4,7 @@ import { createFakeServices } from '../fakes/fakeServices';
 import { renderApp, seedReminders } from '../renderApp';
 import { createRecord, PROGRAMMES, TOMORROW } from '../sampleFeed';
 import { pressControl, toggleSwitch, typeQuery } from '../screenActions';
-import { listHeadings, listLabels, listProgrammes } from '../screenQueries';
+import { isSwitchOn, listHeadings, listLabels, listProgrammes } from '../screenQueries';
 
 const UNMARKED_MATCH = createRecord('cup', 'rcti', 'Persija vs Bali', `${TOMORROW} 15:00`);
 const NEXT_EPISODE = createRecord('comedy-2', 'rcti', 'Preman Pensiun', `${TOMORROW} 21:15`);
@@ -73,8 +73,8 @@ test('programme detail follows its title on its channel', async () => {
 
   await toggleSwitch('Follow this programme');
 
-  expect(screen.getByLabelText('Follow this programme')).toHaveProp('value', true);
-  expect(screen.getByLabelText('Live only: Preman Pensiun')).toHaveProp('value', false);
+  expect(isSwitchOn('Follow this programme')).toBe(true);
+  expect(isSwitchOn('Live only: Preman Pensiun')).toBe(false);
   expect(listRemindedIds(services)).toEqual(['comedy', 'comedy-2']);
 });
 
@@ -101,11 +101,11 @@ describe('follows screen', () => {
   test('switching off "Live only" adds the unmarked airings', async () => {
     const { services } = await followQuery('persija');
     await pressControl('Manage');
-    expect(screen.getByLabelText('Live only: persija')).toHaveProp('value', true);
+    expect(isSwitchOn('Live only: persija')).toBe(true);
 
     await toggleSwitch('Live only: persija');
 
-    expect(screen.getByLabelText('Live only: persija')).toHaveProp('value', false);
+    expect(isSwitchOn('Live only: persija')).toBe(false);
     expect(listRemindedIds(services)).toEqual(['cup', 'match']);
   });
 
