@@ -43,7 +43,7 @@ const SCREENS = {
   About: openRoute('/about'),
   'Lead time sheet': openRoute('/sheets/lead-time', 'radio'),
   'Permission sheet': openRoute('/sheets/notification-permission', 'dialog'),
-  'Programme sheet': openRoute('/sheets/programme/tvri-2027-01-08-2000', 'switch'),
+  'Programme sheet': openRoute('/sheets/programme/tvri-2027-01-07-2000', 'progressbar'),
 };
 
 /** Returns the texts that pass a side of the screen without being in a horizontal scroll view. */

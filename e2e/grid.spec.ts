@@ -105,6 +105,6 @@ test('the view, date and scroll position survive a visit to a detail screen', as
 test('a long press offers the bell, and the block then shows its reminder', async ({ page }) => {
   await openGrid(page);
   await getControl(page, /^ANTV, .*20:30–22:00/).click({ delay: 900, position: { x: 40, y: 30 } });
-  await getControl(page, /^Set reminder/, 'switch').click();
+  await getControl(page, 'Remind me 10 min before').click();
   await expect(getControl(page, /^ANTV, .*20:30–22:00, reminder set/)).toBeVisible();
 });

@@ -27,12 +27,13 @@ describe('12. Clock format', () => {
     const app = await renderPopulatedApp();
     await openScreen(app, screenCase);
     expect(list24HourStrings().join()).toContain('21:15');
+    const labelCount = listLabels(/21:15/).length;
 
     await selectClock12();
     await openScreen(app, screenCase);
 
     expect(screen.getAllByText(/9:15 pm/)).not.toEqual([]);
-    expect(listLabels(/9:15 pm/)).not.toEqual([]);
+    expect(listLabels(/9:15 pm/)).toHaveLength(labelCount);
     expect(list24HourStrings()).toEqual([]);
   });
 

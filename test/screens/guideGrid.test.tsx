@@ -125,17 +125,14 @@ describe('action sheet', () => {
 
     await openSheet();
 
-    expect(listLabels(/at 21:15/)).toEqual([
-      'Set reminder for Preman Pensiun at 21:15',
-      'Add Preman Pensiun at 21:15 to calendar',
-    ]);
+    expect(listLabels(/^Remind|calendar$/)).toEqual(['Remind me 10 min before', 'Add to calendar']);
   });
 
   test('the bell closes the sheet and toggles the reminder mark of the block', async () => {
     await renderGrid();
 
     await longPressBlock(COMEDY_BLOCK);
-    await pressControl(/^Set reminder/);
+    await pressControl(/^Remind me/);
     expect(listLabels(/reminder set/)).toEqual([expect.stringMatching(COMEDY_BLOCK)]);
 
     await longPressBlock(COMEDY_BLOCK);
@@ -148,7 +145,7 @@ describe('action sheet', () => {
     services.reminderScheduler.permission.promptAnswer = 'denied';
 
     await longPressBlock(COMEDY_BLOCK);
-    await pressControl(/^Set reminder/);
+    await pressControl(/^Remind me/);
     expect(listHeadings()).toEqual(['Turn on notifications']);
 
     await pressControl('Close');

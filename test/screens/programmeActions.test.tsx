@@ -13,23 +13,37 @@ const BELL_ON = 'Cancel reminder for Preman Pensiun at 21:15';
 const CALENDAR_OFF = 'Add Preman Pensiun at 21:15 to calendar';
 const CALENDAR_ON = 'Preman Pensiun at 21:15 is in calendar';
 
-describe.each(
-  PROGRAMME_SCREENS.filter(({ name }) => !['Home', 'Guide grid', 'Follows'].includes(name))
-)('$name', (screenCase) => {
-  test.each([
-    ['bell', BELL_OFF, BELL_ON],
-    ['calendar button', CALENDAR_OFF, CALENDAR_ON],
-  ])('has a %s that agrees with the Guide list', async (_name, offLabel, onLabel) => {
-    const app = await renderApp('/guide');
-    await openScreen(app, screenCase);
+const ICON_LABELS = { bell: [BELL_OFF, BELL_ON], calendar: [CALENDAR_OFF, CALENDAR_ON] };
+const PILL_LABELS = {
+  bell: ['Remind me 10 min before', 'Cancel reminder'],
+  calendar: ['Add to calendar', 'In calendar'],
+};
 
-    await pressControl(offLabel);
+describe.each([
+  ['Guide list', ICON_LABELS],
+  ['Search results', ICON_LABELS],
+  ['Channel detail', ICON_LABELS],
+  ['Programme detail', PILL_LABELS],
+  ['Block sheet', PILL_LABELS],
+])('%s', (screenName, labels) => {
+  const screenCase = PROGRAMME_SCREENS.find(({ name }) => name === screenName);
 
-    await openUrl('/guide');
-    expect(screen.getByLabelText(onLabel)).toBeOnTheScreen();
-    await openScreen(app, screenCase);
-    expect(screen.getByLabelText(onLabel)).toBeOnTheScreen();
-  });
+  test.each(['bell', 'calendar'])(
+    'has a %s button that agrees with the Guide list',
+    async (action) => {
+      const [offLabel, onLabel] = labels[action];
+      const [, listOnLabel] = ICON_LABELS[action];
+      const app = await renderApp('/guide');
+      await openScreen(app, screenCase);
+
+      await pressControl(offLabel);
+
+      await openUrl('/guide');
+      expect(screen.getByLabelText(listOnLabel)).toBeOnTheScreen();
+      await openScreen(app, screenCase);
+      expect(screen.getByLabelText(onLabel)).toBeOnTheScreen();
+    }
+  );
 });
 
 describe('bell', () => {
@@ -89,7 +103,7 @@ describe('bell', () => {
     const ids = Array.from({ length: 60 }, (_, index) => String(index).padStart(2, '0'));
     const quizzes = ids.map((id) => createRecord(id, 'trans7', 'Kuis', `${TOMORROW} 08:${id}`));
     const services = createFakeServices({ programmes: [...PROGRAMMES, ...quizzes] });
-    await seedReminders(await renderApp('/programme/comedy', services), ids);
+    await seedReminders(await renderApp('/channel/rcti', services), ids);
 
     await pressControl(BELL_OFF);
 

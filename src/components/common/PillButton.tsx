@@ -10,24 +10,24 @@ const VARIANTS = {
   tinted: { background: 'bg-tint', color: 'primary' },
 } as const;
 
-type Props = Partial<TouchableProps> & {
+type Props = Omit<TouchableProps, 'label'> & {
   text: string;
   icon?: IconName;
   variant?: keyof typeof VARIANTS;
 };
 
+/** Its label is its text, so that a voice command can name it. */
 export function PillButton({
   text,
   icon,
   variant = 'primary',
-  label = text,
   className = '',
   ...props
 }: Props): ReactElement {
   const { background, color } = VARIANTS[variant];
   return (
     <Touchable
-      label={label}
+      label={text}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-3xl px-4 py-3 ${background} ${className}`}
       {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}

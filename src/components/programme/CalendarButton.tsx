@@ -24,6 +24,7 @@ export function CalendarButton({
   const isLinked = useHasCalendarLink(programme);
 
   async function addToCalendar(): Promise<void> {
+    onPress?.();
     const result = await actions.addToCalendar(programme, channelName);
     const settingsLink = {
       text: t('tabs.settings'),
@@ -32,20 +33,26 @@ export function CalendarButton({
     showToast(t(`calendar.${result}`), result === 'denied' ? settingsLink : undefined);
   }
 
-  const buttonProps = {
-    icon: isLinked ? 'calendar' : 'calendar-outline',
-    label: t(isLinked ? 'calendar.linkedLabel' : 'calendar.addLabel', {
-      title: getFullTitle(programme),
-      time,
-    }),
-    onPress(): void {
-      onPress?.();
-      void addToCalendar();
-    },
-  } as const;
-
-  if (variant === 'icon')
-    return <IconButton color={isLinked ? 'primary' : 'muted'} {...buttonProps} />;
-  const text = t(isLinked ? 'calendar.linked' : 'calendar.add');
-  return <PillButton variant="secondary" text={text} className="grow" {...buttonProps} />;
+  const icon = isLinked ? 'calendar' : 'calendar-outline';
+  if (variant === 'pill') {
+    const text = t(isLinked ? 'calendar.linked' : 'calendar.add');
+    return (
+      <PillButton
+        variant="secondary"
+        icon={icon}
+        text={text}
+        className="grow"
+        onPress={addToCalendar}
+      />
+    );
+  }
+  const values = { title: getFullTitle(programme), time };
+  return (
+    <IconButton
+      icon={icon}
+      color={isLinked ? 'primary' : 'muted'}
+      label={t(isLinked ? 'calendar.linkedLabel' : 'calendar.addLabel', values)}
+      onPress={addToCalendar}
+    />
+  );
 }

@@ -24,7 +24,7 @@ export type ProgrammeRowVariant = 'schedule' | 'airing';
 type Props = { programme: Programme; variant: ProgrammeRowVariant };
 
 /** Wide enough for "00:00", "Tomorrow" and "10:00 pm" respectively. */
-const TIME_COLUMN_WIDTHS = { schedule: 46, airing: 64, clock12: 70 };
+const TIME_COLUMN_WIDTHS = { schedule: 48, airing: 64, clock12: 70 };
 
 /** The screen's edges, the row's padding and its two buttons. */
 const FIXED_WIDTH = 148;

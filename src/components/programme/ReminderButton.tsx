@@ -37,21 +37,35 @@ export function ReminderButton({
     return minutes === 0 ? t('reminder.remindAtStart') : t('reminder.remindBefore', { minutes });
   }
 
-  const buttonProps = {
-    role: 'switch',
-    'aria-checked': isOn,
-    disabled: hasStarted,
-    icon: isOn ? 'notifications' : 'notifications-outline',
-    label: t(isOn ? 'reminder.cancel' : 'reminder.set', { title: getFullTitle(programme), time }),
-    onPress(): void {
-      onPress?.();
-      app.services.device.playHaptic();
-      void (isOn
-        ? cancelReminderWithUndo(app, programme.id)
-        : setReminderWithFeedback(app, programme));
-    },
-  } as const;
+  function toggleReminder(): void {
+    onPress?.();
+    app.services.device.playHaptic();
+    void (isOn
+      ? cancelReminderWithUndo(app, programme.id)
+      : setReminderWithFeedback(app, programme));
+  }
 
-  if (variant === 'icon') return <IconButton color={isOn ? 'primary' : 'muted'} {...buttonProps} />;
-  return <PillButton variant={isOn ? 'tinted' : 'primary'} text={getText()} {...buttonProps} />;
+  const icon = isOn ? 'notifications' : 'notifications-outline';
+  if (variant === 'pill') {
+    return (
+      <PillButton
+        variant={isOn ? 'tinted' : 'primary'}
+        icon={icon}
+        text={getText()}
+        disabled={hasStarted}
+        onPress={toggleReminder}
+      />
+    );
+  }
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isOn}
+      icon={icon}
+      color={isOn ? 'primary' : 'muted'}
+      label={t(isOn ? 'reminder.cancel' : 'reminder.set', { title: getFullTitle(programme), time })}
+      disabled={hasStarted}
+      onPress={toggleReminder}
+    />
+  );
 }
