@@ -9,6 +9,7 @@ import type { CalendarActions } from './actions.calendar';
 import type { GuideActions } from './actions.guide';
 import type { NotificationActions } from './actions.notifications';
 import type { ReminderActions } from './actions.reminders';
+import { yieldToEventLoop } from './concurrency';
 import type { ReminderSync } from './reminderSync';
 
 export type Lifecycle = {
@@ -57,11 +58,21 @@ export function createLifecycle(
     if (isOnline) void actions.refreshGuide('staleOrFailed');
   }
 
+  /** Follows read the whole week. Parsing one date at a time lets Home answer taps meanwhile. */
+  async function preloadFollowedDates(): Promise<void> {
+    if (stores.follows$.peek().length === 0) return;
+    for (const day of guideStore.getGuide().days) {
+      await yieldToEventLoop();
+      day.getSchedules();
+    }
+  }
+
   async function refreshReminders(isLaunch: boolean): Promise<void> {
     const isExactAlarmDenied = (): boolean | undefined =>
       system$.deliveryRestrictions.peek()?.isExactAlarmDenied;
     const wasExactAlarmDenied = isExactAlarmDenied();
     await actions.refreshNotificationStatus();
+    if (isLaunch) await preloadFollowedDates();
     const mustReschedule = isLaunch || wasExactAlarmDenied !== isExactAlarmDenied();
     await (mustReschedule ? reminderSync.rescheduleAll() : reminderSync.reconcileAll());
   }
