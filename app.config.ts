@@ -73,7 +73,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-localization', { supportedLocales: Object.keys(locales), supportsRTL: false }],
     [
