@@ -15,7 +15,7 @@ export const DEFAULT_DURATION_MS = 30 * MINUTE_MS;
 /** An optional field of the wrong type is treated as absent, and its record is kept. */
 const optionalFieldSchema = v.optional(v.unknown());
 
-// The schemas check only the types. A pipe on each field would triple the time to read a date.
+// The schemas check only the types. A pipe would add several calls to each field of each record.
 const channelSchema = v.object({
   id: v.string(),
   name: v.string(),
