@@ -1,6 +1,6 @@
 import type { Observable } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 
 import { getWibDate } from '~/domain/time';
 import type { Instant, WibDate } from '~/domain/types';
@@ -20,6 +20,18 @@ export function useClockValue<Value>(select: (now: Instant, stores: Stores) => V
 
 export function useNow(): Instant {
   return useClockValue((now) => now);
+}
+
+/** Calls `listener` when the screen returns after more than `minAbsenceMs` out of view. */
+export function useAbsenceListener(minAbsenceMs: number, listener: () => void): void {
+  const screenClock$ = use(ScreenClockContext);
+  const handleChange = useEffectEvent((elapsedMs: number) => {
+    if (elapsedMs > minAbsenceMs) listener();
+  });
+  useEffect(
+    () => screenClock$?.onChange(({ value, getPrevious }) => handleChange(value - getPrevious())),
+    [screenClock$]
+  );
 }
 
 export function useToday(): WibDate {

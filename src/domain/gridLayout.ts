@@ -14,6 +14,10 @@ export function getOffsetX(instant: Instant, dateRange: TimeRange): number {
   return ((instant - dateRange.start) / MINUTE_MS) * PIXELS_PER_MINUTE;
 }
 
+export function getInstantAt(offsetX: number, dateRange: TimeRange): Instant {
+  return dateRange.start + (offsetX / PIXELS_PER_MINUTE) * MINUTE_MS;
+}
+
 /** A block ends where the next one starts, if not before, and stays inside `dateRange`. */
 export function layOutBlocks(schedule: Schedule, dateRange: TimeRange): GridBlock[] {
   return schedule

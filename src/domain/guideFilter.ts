@@ -1,10 +1,10 @@
 import { partitionByFavourite } from './channels';
 import type { Genre } from './genre';
 import { getChannelSchedule, type Guide } from './guide';
-import type { Schedule } from './schedule';
+import { compareByStart, type Schedule } from './schedule';
 import { getGenre } from './search';
-import { getDateRange } from './time';
-import type { Channel, Favourite, Instant, Programme, WibDate } from './types';
+import { getDateRange, isOverlapping } from './time';
+import type { Channel, Favourite, Instant, Programme, TimeRange, WibDate } from './types';
 
 export type GuideFilter = 'all' | 'favourites' | Genre;
 
@@ -56,4 +56,19 @@ export function filterListings(
   return listings.filter(({ schedule }) =>
     schedule.some((programme) => isFilterMatch(programme, filter))
   );
+}
+
+/** When `visibleRange` has no match of a genre, returns the start of its first that has not ended. */
+export function findHiddenMatchStart(
+  listings: readonly ChannelListing[],
+  filter: GuideFilter,
+  visibleRange: TimeRange,
+  now: Instant
+): Instant | null {
+  if (filter === 'all' || filter === 'favourites') return null;
+  const matches = listings.flatMap(({ schedule }) =>
+    schedule.filter((programme) => isFilterMatch(programme, filter))
+  );
+  if (matches.some((programme) => isOverlapping(programme, visibleRange))) return null;
+  return matches.sort(compareByStart).find(({ end }) => end > now)?.start ?? null;
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
+import { installFakeClock, jumpClockTo } from '../clock';
 import { createFakeServices } from '../fakes/fakeServices';
 import { renderApp } from '../renderApp';
 import { createRecord, PROGRAMMES } from '../sampleFeed';
@@ -25,7 +26,9 @@ function measureBlock(label) {
 
 function scrollTimeTo(x) {
   const scrollView = screen.getByTestId('grid-horizontal-scroll');
-  return sendEvent(scrollView, 'scroll', { nativeEvent: { contentOffset: { x, y: 0 } } });
+  return sendEvent(scrollView, 'scroll', {
+    nativeEvent: { contentOffset: { x, y: 0 }, layoutMeasurement: { width: 390, height: 800 } },
+  });
 }
 
 /** Returns the last horizontal offset that the grid has asked its scroll view for. */
@@ -184,6 +187,36 @@ describe('time scrolling', () => {
 
     await scrollTimeTo(getRequestedOffset());
     expect(screen.queryByLabelText(label)).toBeNull();
+  });
+
+  test('a genre with no match in view moves the grid to its next match', async () => {
+    await renderGrid();
+    await pressControl('Tomorrow');
+
+    await pressControl('Motorsport');
+
+    expect(getRequestedOffset()).toBe(14 * HOUR_WIDTH);
+  });
+
+  test('a genre with a match in view leaves the grid where it is', async () => {
+    await renderGrid();
+
+    await pressControl('Football');
+
+    expect(getRequestedOffset()).toBe(20 * HOUR_WIDTH);
+  });
+
+  test.each([
+    ['08:42', 8],
+    ['15:15', 15],
+  ])('opened at 08:15 and resumed at %s, it starts at %d:00', async (time, expectedHour) => {
+    installFakeClock('08:15');
+    const { services } = await renderGrid();
+
+    jumpClockTo(services, time);
+    await resumeApp(services);
+
+    expect(getRequestedOffset()).toBe(expectedHour * HOUR_WIDTH);
   });
 
   test('another date has no now-line, and its Now button returns to today', async () => {

@@ -1,6 +1,6 @@
 import { type ReactElement, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { type LayoutChangeEvent, type ScrollView, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 
 import { useToday } from '~/data/query.clock';
 import { useSystemValue } from '~/data/query.settings';
@@ -16,6 +16,7 @@ import { JumpButtons } from './JumpButtons';
 import { LeftEdgeContext } from './PositionedLabel';
 import { TimeRuler } from './TimeRuler';
 import { useRowWindow, useTimeWindow } from './useGridWindow';
+import { useOffsetHandler } from './useOffsetHandler';
 import { useTimeScroll } from './useTimeScroll';
 
 /** The height of the title, chips and tab bar. It is only an estimate for the first render. */
@@ -43,15 +44,13 @@ export function GuideGrid({ date, listings, filter, onSelectDate }: Props): Reac
   const dateRange = useMemo(() => getDateRange(date), [date]);
 
   const { scrollViewRef, scrollX, initialOffset, handleScroll, scrollToOffset, scrollToNow } =
-    useTimeScroll(date, today, viewportWidth);
+    useTimeScroll({ date, today, filter, listings, viewportWidth });
   const timeWindow = useTimeWindow(scrollX, initialOffset.x, viewportWidth);
   const context = useGridContext(scrollX, fontScale, viewportWidth);
 
   const verticalScrollViewRef = useRef<ScrollView>(null);
   const scrollY = useSharedValue(0);
-  const handleVerticalScroll = useAnimatedScrollHandler((event) =>
-    scrollY.set(event.contentOffset.y)
-  );
+  const handleVerticalScroll = useOffsetHandler(scrollY, 'y');
   const rowWindow = useRowWindow(scrollY, rowHeight, height - rulerHeight);
   useLayoutEffect(() => {
     scrollY.set(0);
