@@ -1,10 +1,10 @@
+import { memoize } from '~/domain/collections';
 import { FEED_LIMITS } from '~/domain/limits';
 import { getDateRange, isOverlapping } from '~/domain/time';
 import type { Instant, WibDate } from '~/domain/types';
 
 import { ConversionError } from '../errors';
 import { createShortHash } from '../hash';
-import { memoize } from '../memoize';
 import { getProgrammeRange } from '../schedule/programmeTimes';
 import { truncateText } from '../text';
 import type { ChannelSchedule, SourceProgramme } from '../types';

@@ -1,9 +1,9 @@
+import { memoize } from '~/domain/collections';
 import { HOUR_MS } from '~/domain/time';
 
 import { isNationalChannel, listCatalogKeys } from '../channels/catalog';
 import { getNameKey, getSourceName } from '../channels/names';
 import type { ChannelGroup } from '../channels/types';
-import { memoize } from '../memoize';
 import type { SourceProgramme } from '../types';
 
 /** Returns the programmes that are not placeholders. Its input is one source in start order. */

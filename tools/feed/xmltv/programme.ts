@@ -1,4 +1,5 @@
-import { memoize } from '../memoize';
+import { memoize } from '~/domain/collections';
+
 import { truncateText } from '../text';
 import type { SourceProgramme } from '../types';
 import { findEpisodeLabel } from './episode';
