@@ -162,3 +162,12 @@ test.each([
     expect(listPendingNotifications(app)).toHaveLength(manualCount + expectedCount);
   }
 );
+
+test('a follow reports the limit when its next airing gets no reminder', async () => {
+  const manualAirings = createAirings('Berita', 'trans7', '21:00', 60);
+  await launchWith([...manualAirings, ...QUIZ_AIRINGS]);
+  for (const { id } of manualAirings) await setReminder(app, id);
+
+  expect(await followQuery('kuis')).toBe('limitReached');
+  expect(getFollow()).toMatchObject({ text: 'kuis' });
+});

@@ -1,20 +1,25 @@
-import { createFollow, getFollowId } from '~/domain/follows';
-import type { Follow, FollowTarget } from '~/domain/types';
+import { createFollow, listFollowAirings } from '~/domain/follows';
+import { replaceReminder } from '~/domain/reminders';
+import type { Follow, FollowTarget, Reminder } from '~/domain/types';
 
 import type { ActionContext } from './actionContext';
 import type { NotificationActions } from './actions.notifications';
 import type { ReminderSync } from './reminderSync';
 
 export type FollowActions = {
-  addFollow(target: FollowTarget): Promise<'added' | 'denied'>;
+  /** With `limitReached` the follow is stored, but its next airing has no reminder yet. */
+  addFollow(target: FollowTarget): Promise<'added' | 'limitReached' | 'denied'>;
   /** Inserts `follow`, or replaces the follow that has its id. */
   saveFollow(follow: Follow): Promise<void>;
-  removeFollow(followId: string): Promise<void>;
+  /** Resolves to the follow's fired reminders, for `restoreFollow`. */
+  removeFollow(followId: string): Promise<Reminder[]>;
+  /** Restores `firedReminders` too, so that they do not notify again. */
+  restoreFollow(follow: Follow, firedReminders: readonly Reminder[]): Promise<void>;
 };
 
 export function createFollowActions(
-  { stores: { follows$, guideStore } }: ActionContext,
-  { reconcileAll }: ReminderSync,
+  { stores: { follows$, reminders$, guideStore } }: ActionContext,
+  { reconcileAll, runTransaction }: ReminderSync,
   { ensureNotificationPermission }: NotificationActions
 ): FollowActions {
   const hasFollow = (followId: string): boolean =>
@@ -29,18 +34,34 @@ export function createFollowActions(
     return reconcileAll();
   }
 
+  function isNextAiringCovered(follow: Follow): boolean {
+    const reminders = reminders$.peek();
+    const [airing] = listFollowAirings(guideStore.getGuide(), follow, reminders, Date.now());
+    return !airing || reminders.some(({ programmeId }) => programmeId === airing.id);
+  }
+
   return {
     async addFollow(target) {
       if (!(await ensureNotificationPermission())) return 'denied';
-      if (!hasFollow(getFollowId(target))) {
-        await saveFollow(createFollow(guideStore.getGuide(), target, Date.now()));
-      }
-      return 'added';
+      const follow = createFollow(guideStore.getGuide(), target, Date.now());
+      if (!hasFollow(follow.id)) follows$.set((follows) => [...follows, follow]);
+      await reconcileAll();
+      return isNextAiringCovered(follow) ? 'added' : 'limitReached';
     },
     saveFollow,
-    removeFollow(followId) {
-      follows$.set((follows) => follows.filter(({ id }) => id !== followId));
-      return reconcileAll();
-    },
+    removeFollow: (followId) =>
+      runTransaction(async ({ reminders, commitReminders }) => {
+        follows$.set((follows) => follows.filter(({ id }) => id !== followId));
+        await commitReminders(reminders);
+        return reminders.filter(
+          (reminder) => reminder.followId === followId && reminder.state === 'fired'
+        );
+      }),
+    restoreFollow: (follow, firedReminders) =>
+      runTransaction(async ({ reminders, commitReminders }) => {
+        if (hasFollow(follow.id)) return;
+        follows$.set((follows) => [...follows, follow]);
+        await commitReminders(firedReminders.reduce(replaceReminder, reminders));
+      }),
   };
 }

@@ -3,6 +3,7 @@ import {
   findActiveReminder,
   findOverlappingReminder,
   isActive,
+  isActiveManual,
   MAX_REMINDER_COUNT,
   replaceReminder,
   setReminderState,
@@ -85,7 +86,7 @@ export function createReminderActions(
       runTransaction(async ({ reminders, commitReminders }) => {
         const reminder = reminders.find((candidate) => candidate.id === id);
         // A follow may have taken the free slot, and reconciliation takes it back.
-        const manualReminders = reminders.filter(({ followId }) => followId === null);
+        const manualReminders = reminders.filter(isActiveManual);
         if (reminder?.state !== 'cancelled' || isLimitReached(manualReminders)) return;
         const hasMoved = reminder.startSnapshot !== startSnapshot;
         await commitReminders(setReminderState(reminders, [id], hasMoved ? 'scheduled' : state));

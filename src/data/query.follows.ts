@@ -15,6 +15,7 @@ export function useFollow(target: FollowTarget): Follow | undefined {
 
 export function useNextAiring(follow: Follow): Programme | undefined {
   return useClockValue(
-    (now, { guideStore }) => listFollowAirings(guideStore.getGuide(), follow, now)[0]
+    (now, { guideStore, reminders$ }) =>
+      listFollowAirings(guideStore.getGuide(), follow, reminders$.get(), now)[0]
   );
 }

@@ -6,22 +6,29 @@ import type { NotificationRequest } from '~/services/reminderScheduler';
 
 import type { Localization } from './localization';
 
+function selectBody(
+  reminder: Reminder,
+  now: Instant
+): 'scheduleChanged' | 'startedAt' | 'startingIn' | 'startsAt' {
+  if (reminder.isScheduleChanged) return 'scheduleChanged';
+  if (reminder.startSnapshot <= now) return 'startedAt';
+  return reminder.fireAt <= now ? 'startingIn' : 'startsAt';
+}
+
 export function createNotificationRequest(
   reminder: Reminder,
   { i18n, getFormatter }: Localization,
   now: Instant
 ): NotificationRequest {
-  const channel = reminder.channelNameSnapshot;
-  const time = getFormatter().formatTime(reminder.startSnapshot);
-  const minutes = Math.ceil((reminder.startSnapshot - now) / MINUTE_MS);
   return {
     id: reminder.notificationId,
     fireAt: reminder.fireAt,
     title: getFullTitle(getSnapshotProgramme(reminder)),
-    body:
-      reminder.fireAt > now
-        ? i18n.t('notification.startsAt', { channel, time })
-        : i18n.t('notification.startingIn', { channel, time, minutes }),
+    body: i18n.t(`notification.${selectBody(reminder, now)}`, {
+      channel: reminder.channelNameSnapshot,
+      time: getFormatter().formatTime(reminder.startSnapshot),
+      minutes: Math.ceil((reminder.startSnapshot - now) / MINUTE_MS),
+    }),
     programmeId: reminder.programmeId,
     categoryName: i18n.t('notification.category'),
   };

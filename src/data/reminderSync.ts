@@ -50,8 +50,9 @@ export function createReminderSync({
               createNotificationRequest(call.reminder, localization, now)
             ));
       } catch (error) {
-        // A failed cancellation leaves an orphan, which cancelOrphanNotifications finds.
-        if (call.type === 'schedule') errors.set(call.reminder.id, error);
+        // Any other failed call leaves an orphan, which cancelOrphanNotifications finds.
+        if (call.type === 'schedule' && isActive(call.reminder))
+          errors.set(call.reminder.id, error);
       }
     }
     return errors;

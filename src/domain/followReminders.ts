@@ -5,6 +5,7 @@ import {
   findActiveReminder,
   getSnapshotProgramme,
   isActive,
+  isActiveManual,
   MAX_REMINDER_COUNT,
   type ReminderContext,
   replaceReminder,
@@ -27,16 +28,19 @@ function compareAirings(first: Programme, second: Programme): number {
  */
 function selectAirings(
   follow: Follow,
-  statesByProgrammeId: ReadonlyMap<string, Reminder['state']>,
+  reminders: readonly Reminder[],
   unmatchedReminders: readonly Reminder[],
   { guide, now }: ReminderContext
 ): Airing[] {
+  const statesByProgrammeId = new Map(
+    reminders.map(({ programmeId, state }) => [programmeId, state])
+  );
   const ownReminders = unmatchedReminders.filter(({ followId }) => followId === follow.id);
   const uncachedAirings = ownReminders
     .filter(({ isScheduleChanged }) => !isScheduleChanged)
     .map(getSnapshotProgramme);
 
-  const nextAirings = [...listFollowAirings(guide, follow, now), ...uncachedAirings]
+  const nextAirings = [...listFollowAirings(guide, follow, reminders, now), ...uncachedAirings]
     .filter(({ id }) => statesByProgrammeId.get(id) !== 'cancelled')
     .sort(compareAirings)
     .filter(
@@ -58,22 +62,15 @@ export function applyFollows(
   follows: readonly Follow[],
   context: ReminderContext
 ): Reminder[] {
-  const statesByProgrammeId = new Map(
-    reminders.map(({ programmeId, state }) => [programmeId, state])
-  );
   const manualProgrammeIds = new Set(
-    reminders
-      .filter((reminder) => isActive(reminder) && reminder.followId === null)
-      .map(({ programmeId }) => programmeId)
+    reminders.filter(isActiveManual).map(({ programmeId }) => programmeId)
   );
   const capacity = Math.min(
     MAX_FOLLOW_REMINDER_COUNT,
     MAX_REMINDER_COUNT - manualProgrammeIds.size
   );
   const airings = removeDuplicateIds(
-    follows.flatMap((follow) =>
-      selectAirings(follow, statesByProgrammeId, unmatchedReminders, context)
-    )
+    follows.flatMap((follow) => selectAirings(follow, reminders, unmatchedReminders, context))
   )
     .filter((airing) => !manualProgrammeIds.has(airing.id))
     .sort(compareAirings)

@@ -1,8 +1,13 @@
 import type { Guide } from './guide';
 import { listMatchingProgrammes } from './search';
 import { compactText } from './text';
-import { createTitleMatcher, createWholeWordMatcher } from './textMatch';
-import type { Follow, FollowTarget, Instant, Programme } from './types';
+import {
+  createSearchableText,
+  createTitleMatcher,
+  createWholeWordMatcher,
+  type TextMatcher,
+} from './textMatch';
+import type { Follow, FollowTarget, Instant, Programme, Reminder } from './types';
 
 /** Equal targets have equal ids, so a target cannot be followed twice. */
 export function getFollowId(target: FollowTarget): string {
@@ -10,14 +15,27 @@ export function getFollowId(target: FollowTarget): string {
   return `${scope}:${compactText(target.text)}`;
 }
 
-/** Returns the current and upcoming matches of `target`. A replay never matches. */
+function createTargetMatcher({ kind, text }: FollowTarget): TextMatcher {
+  return kind === 'title' ? createTitleMatcher(text) : createWholeWordMatcher(text);
+}
+
+/** A replay never matches, and a title matches only on its own channel. */
+function isEligible(target: FollowTarget, programme: Programme): boolean {
+  return (
+    programme.mark !== 'replay' &&
+    (target.kind === 'query' || programme.channelId === target.channelId)
+  );
+}
+
+export function isFollowMatch(target: FollowTarget, programme: Programme): boolean {
+  const text = createSearchableText(programme.title, programme.episodeTitle);
+  return isEligible(target, programme) && createTargetMatcher(target)(text);
+}
+
+/** Returns the current and upcoming matches of `target`. */
 function listTargetMatches(guide: Guide, target: FollowTarget, now: Instant): Programme[] {
-  const matcher =
-    target.kind === 'title' ? createTitleMatcher(target.text) : createWholeWordMatcher(target.text);
-  return listMatchingProgrammes(guide, matcher, now).filter(
-    (programme) =>
-      programme.mark !== 'replay' &&
-      (target.kind === 'query' || programme.channelId === target.channelId)
+  return listMatchingProgrammes(guide, createTargetMatcher(target), now).filter((programme) =>
+    isEligible(target, programme)
   );
 }
 
@@ -27,8 +45,16 @@ export function createFollow(guide: Guide, target: FollowTarget, now: Instant): 
 }
 
 /** Returns the airings of `follow` that have not started, in start order. */
-export function listFollowAirings(guide: Guide, follow: Follow, now: Instant): Programme[] {
+export function listFollowAirings(
+  guide: Guide,
+  follow: Follow,
+  reminders: readonly Reminder[],
+  now: Instant
+): Programme[] {
+  const isLive = ({ id, mark }: Programme): boolean =>
+    mark === 'live' ||
+    reminders.some((reminder) => reminder.programmeId === id && reminder.wasMarkedLive);
   return listTargetMatches(guide, follow, now).filter(
-    (programme) => programme.start > now && (!follow.liveOnly || programme.mark === 'live')
+    (programme) => programme.start > now && (!follow.liveOnly || isLive(programme))
   );
 }

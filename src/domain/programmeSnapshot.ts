@@ -29,16 +29,18 @@ export function findCalendarLink(
   );
 }
 
+type SnapshotMatcher<Snapshot> = (snapshot: Snapshot, programme: Programme) => boolean;
 type Candidate<Snapshot> = { snapshot: Snapshot; programme: Programme; shiftMs: number };
 
 function listCandidates<Snapshot extends ProgrammeSnapshot>(
   guide: Guide,
-  snapshot: Snapshot
+  snapshot: Snapshot,
+  isMatch: SnapshotMatcher<Snapshot>
 ): Candidate<Snapshot>[] {
-  const { channelId, titleSnapshot, startSnapshot } = snapshot;
+  const { channelId, startSnapshot } = snapshot;
   const range = { start: startSnapshot - MAX_SHIFT_MS, end: startSnapshot + MAX_SHIFT_MS + 1 };
   return getChannelSchedule(guide, channelId, range)
-    .filter((programme) => isSameTitle(programme.title, titleSnapshot))
+    .filter((programme) => isMatch(snapshot, programme))
     .map((programme) => ({
       snapshot,
       programme,
@@ -55,14 +57,19 @@ function listCandidates<Snapshot extends ProgrammeSnapshot>(
 export function matchSnapshots<Snapshot extends ProgrammeSnapshot>(
   guide: Guide,
   snapshots: readonly Snapshot[],
-  now: Instant
+  now: Instant,
+  acceptsOtherTitle?: SnapshotMatcher<Snapshot>
 ): Map<Snapshot, Programme> {
+  const isMatch: SnapshotMatcher<Snapshot> = (snapshot, programme) =>
+    isSameTitle(programme.title, snapshot.titleSnapshot) ||
+    Boolean(acceptsOtherTitle?.(snapshot, programme));
+
   const matches = new Map<Snapshot, Programme>();
   const candidates: Candidate<Snapshot>[] = [];
   for (const snapshot of snapshots.filter(({ endSnapshot }) => endSnapshot > now)) {
     const programme = findProgramme(guide, snapshot.programmeId, snapshot.startSnapshot);
-    if (!programme) candidates.push(...listCandidates(guide, snapshot));
-    else if (isSameTitle(programme.title, snapshot.titleSnapshot)) matches.set(snapshot, programme);
+    if (!programme) candidates.push(...listCandidates(guide, snapshot, isMatch));
+    else if (isMatch(snapshot, programme)) matches.set(snapshot, programme);
   }
 
   const claimedIds = new Set(snapshots.map((snapshot) => snapshot.programmeId));

@@ -1,14 +1,24 @@
 import { getPruneCutoff } from './cachePolicy';
 import { applyFollows } from './followReminders';
+import { isFollowMatch } from './follows';
 import { findDay } from './guide';
 import { createSnapshot, matchSnapshots } from './programmeSnapshot';
-import { getFireAt, isActive, type ReminderContext } from './reminders';
+import {
+  getFireAt,
+  isActive,
+  isActiveManual,
+  MAX_REMINDER_COUNT,
+  type ReminderContext,
+} from './reminders';
 import type { Follow, Instant, Programme, Reminder } from './types';
 
 export type SchedulerCall =
   { type: 'schedule'; reminder: Reminder } | { type: 'cancel'; notificationId: string };
 
 export type Reconciliation = { reminders: Reminder[]; calls: SchedulerCall[] };
+
+/** The fields, besides the start, that the text of a notification depends on. */
+const NOTIFICATION_FIELDS = ['titleSnapshot', 'episodeTitleSnapshot', 'isScheduleChanged'] as const;
 
 /** The system has displayed a scheduled notification once its `fireAt` has passed. */
 function markFiredWhenDue(reminder: Reminder, now: Instant): Reminder {
@@ -34,6 +44,7 @@ function updateSnapshot(
       guide.channels.get(programme.channelId)?.name ?? reminder.channelNameSnapshot,
     episodeTitleSnapshot: programme.episodeTitle,
     isScheduleChanged: false,
+    wasMarkedLive: reminder.wasMarkedLive || programme.mark === 'live',
   };
 }
 
@@ -51,7 +62,8 @@ function updateReminder(
 
   const fireAt = getFireAt(reminder.startSnapshot, context.leadMinutes);
   const hasMoved = reminder.startSnapshot !== previous.startSnapshot;
-  const isOutdated = reminder.state === 'scheduled' && fireAt !== reminder.fireAt;
+  const hasNewText = NOTIFICATION_FIELDS.some((field) => reminder[field] !== previous[field]);
+  const isOutdated = reminder.state === 'scheduled' && (fireAt !== reminder.fireAt || hasNewText);
   return hasMoved || isOutdated
     ? { ...reminder, fireAt, state: 'scheduled', needsScheduling: true }
     : reminder;
@@ -62,19 +74,34 @@ function updateReminders(
   follows: readonly Follow[],
   context: ReminderContext
 ): Reminder[] {
-  const programmes = matchSnapshots(context.guide, previousReminders, context.now);
+  const { guide, now } = context;
+  // A follow's reminder stays with its airing when a source refines the title.
+  const programmes = matchSnapshots(guide, previousReminders, now, ({ followId }, programme) =>
+    follows.some((follow) => follow.id === followId && isFollowMatch(follow, programme))
+  );
+  // Launch expires a reminder from the cache, before a fetch can reveal that it was postponed.
+  const postponedReminders = previousReminders
+    .filter(
+      (reminder) => reminder.state === 'expired' && (programmes.get(reminder)?.start ?? now) > now
+    )
+    .slice(0, MAX_REMINDER_COUNT - previousReminders.filter(isActiveManual).length);
+
   const unmatchedReminders: Reminder[] = [];
   const updatedReminders = previousReminders.map((previous) => {
-    const reminder = updateReminder(previous, programmes.get(previous), context);
+    const draft: Reminder = postponedReminders.includes(previous)
+      ? { ...previous, state: 'scheduled', needsScheduling: previous.fireAt > now }
+      : previous;
+    const reminder = updateReminder(draft, programmes.get(previous), context);
     if (isActive(reminder) && !programmes.has(previous)) unmatchedReminders.push(reminder);
     return reminder;
   });
   const reminders = applyFollows(updatedReminders, unmatchedReminders, follows, context);
 
-  // A removed reminder releases its programme, which an unmatched reminder may then follow.
-  const remainingIds = new Set(reminders.map(({ id }) => id));
-  const hasRemoval = previousReminders.some(({ id }) => !remainingIds.has(id));
-  return hasRemoval ? updateReminders(reminders, follows, context) : reminders;
+  // A removed reminder releases its programme, and another follow accepts other titles, so either
+  // change can produce a new match.
+  const followIds = new Map(reminders.map(({ id, followId }) => [id, followId]));
+  const isStable = previousReminders.every(({ id, followId }) => followIds.get(id) === followId);
+  return isStable ? reminders : updateReminders(reminders, follows, context);
 }
 
 /**
@@ -94,10 +121,17 @@ export function reconcileReminders(
   );
   const reminders = updateReminders(retainedReminders, follows, context);
 
-  const activeIds = new Set(reminders.filter(isActive).map((reminder) => reminder.id));
-  const cancelCalls = previousReminders
-    .filter(({ id, state, fireAt }) => state === 'scheduled' && fireAt > now && !activeIds.has(id))
-    .map(({ notificationId }): SchedulerCall => ({ type: 'cancel', notificationId }));
+  const closingCalls = previousReminders
+    .filter(({ state, fireAt }) => state === 'scheduled' && fireAt > now)
+    .flatMap(({ id, notificationId }): SchedulerCall[] => {
+      const reminder = reminders.find((candidate) => candidate.id === id);
+      if (reminder && isActive(reminder)) return [];
+      // The programme has moved earlier and is already on, so the viewer is told at once.
+      if (reminder?.state === 'expired' && reminder.endSnapshot > now) {
+        return [{ type: 'schedule', reminder: { ...reminder, fireAt: now } }];
+      }
+      return [{ type: 'cancel', notificationId }];
+    });
   const scheduleCalls = reminders
     .filter((reminder) => reminder.needsScheduling)
     .map((reminder): SchedulerCall => ({ type: 'schedule', reminder }));
@@ -106,6 +140,6 @@ export function reconcileReminders(
     reminders: reminders.map((reminder) =>
       markFiredWhenDue({ ...reminder, needsScheduling: false }, now)
     ),
-    calls: [...cancelCalls, ...scheduleCalls],
+    calls: [...closingCalls, ...scheduleCalls],
   };
 }

@@ -13,6 +13,10 @@ export function isActive(reminder: Reminder): boolean {
   return reminder.state === 'scheduled' || reminder.state === 'fired';
 }
 
+export function isActiveManual(reminder: Reminder): boolean {
+  return isActive(reminder) && reminder.followId === null;
+}
+
 export function compareReminders(first: Reminder, second: Reminder): number {
   return first.startSnapshot - second.startSnapshot;
 }
@@ -84,6 +88,7 @@ export function createReminder(
     createdAt: now,
     followId,
     isScheduleChanged: false,
+    wasMarkedLive: programme.mark === 'live',
     needsScheduling: true,
   };
 }

@@ -57,6 +57,8 @@ export type Reminder = ProgrammeSnapshot & {
   /** The follow that owns the reminder, or null when the viewer set it. */
   followId: string | null;
   isScheduleChanged: boolean;
+  /** Keeps the reminder of a live-only follow when a refetch omits the mark. */
+  wasMarkedLive: boolean;
   /** True while the scheduler may lack the notification. Reconciliation then schedules it. */
   needsScheduling: boolean;
 };

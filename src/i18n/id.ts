@@ -138,6 +138,8 @@ export const indonesian: typeof english = {
     category: 'Pengingat acara',
     startsAt: 'Mulai pukul {{time}} di {{channel}}',
     startingIn: 'Mulai {{minutes}} menit lagi, pukul {{time}} di {{channel}}',
+    startedAt: 'Sedang tayang: mulai lebih awal, pukul {{time}} di {{channel}}',
+    scheduleChanged: 'Jadwal berubah: sebelumnya pukul {{time}} di {{channel}}',
     testTitle: 'Notifikasi percobaan',
     testBody: 'Pengingatmu akan muncul seperti ini.',
     test: { sent: 'Notifikasi percobaan terkirim', failed: 'Notifikasi percobaan gagal dikirim' },
@@ -170,6 +172,8 @@ export const indonesian: typeof english = {
     active: 'Mengikuti “{{text}}”',
     remove: 'Berhenti mengikuti “{{text}}”',
     added: 'Mengikuti “{{text}}”. Pengingat dipasang otomatis.',
+    limitReached:
+      'Jumlah pengingat sudah maksimal. Pengingat “{{text}}” dipasang begitu ada tempat.',
     removed: 'Tidak lagi mengikuti “{{text}}”',
     manage: 'Atur',
     liveOnly: 'Hanya siaran langsung',

@@ -18,6 +18,7 @@ const reminderSchema = v.object({
   createdAt: isoInstantSchema,
   followId: v.nullable(v.string()),
   isScheduleChanged: v.boolean(),
+  wasMarkedLive: v.boolean(),
   needsScheduling: v.boolean(),
 });
 

@@ -9,9 +9,10 @@ export async function addFollowWithFeedback(
   target: FollowTarget
 ): Promise<void> {
   const { t } = localization.i18n;
-  if ((await actions.addFollow(target)) === 'denied') return openSheet('notification-permission');
-  if (actions.claimExactAlarmNotice()) return openSheet('exact-alarm');
-  showToast(t('follow.added', { text: target.text }), {
+  const result = await actions.addFollow(target);
+  if (result === 'denied') return openSheet('notification-permission');
+  if (result === 'added' && actions.claimExactAlarmNotice()) return openSheet('exact-alarm');
+  showToast(t(`follow.${result}`, { text: target.text }), {
     text: t('follow.manage'),
     onPress: openFollows,
   });
@@ -22,9 +23,9 @@ export async function removeFollowWithUndo(
   follow: Follow
 ): Promise<void> {
   const { t } = localization.i18n;
-  await actions.removeFollow(follow.id);
+  const firedReminders = await actions.removeFollow(follow.id);
   showToast(t('follow.removed', { text: follow.text }), {
     text: t('common.undo'),
-    onPress: () => void actions.saveFollow(follow),
+    onPress: () => void actions.restoreFollow(follow, firedReminders),
   });
 }

@@ -1,0 +1,103 @@
+import { advanceClockTo, jumpClockTo } from '../clock';
+import {
+  killApp,
+  launchApp,
+  listActiveReminders,
+  listPendingNotifications,
+  refetchGuide,
+  setReminder,
+} from '../launchApp';
+import { createTimes, parseWib } from '../sampleFeed';
+
+let app, scheduler, source;
+
+beforeEach(async () => {
+  app = await launchApp();
+  ({ reminderScheduler: scheduler, guideSource: source } = app.services);
+});
+
+async function publishMatch(changes) {
+  source.updateProgramme('match', changes);
+  await refetchGuide(app);
+}
+
+describe('a manual reminder', () => {
+  beforeEach(() => setReminder(app, 'match'));
+
+  test.each(['match', 'match-2'])(
+    'that has expired returns when the match is postponed under the id %s',
+    async (id) => {
+      killApp();
+      jumpClockTo(app.services, '20:46');
+      app = await launchApp(app.services);
+      expect(listActiveReminders(app)).toEqual([]);
+
+      await publishMatch({ id, ...createTimes('21:45', '23:45') });
+
+      expect(listPendingNotifications(app)).toMatchObject([{ fireAt: parseWib('21:35') }]);
+    }
+  );
+
+  test('that has expired does not notify again when the clock goes back a minute', async () => {
+    await advanceClockTo(app.services, '20:45');
+    jumpClockTo(app.services, '20:44');
+    await launchApp(app.services);
+    expect(scheduler.delivered).toHaveLength(1);
+  });
+
+  test('notifies once when the match has moved earlier and is already on', async () => {
+    await publishMatch(createTimes('20:00', '22:00'));
+    await advanceClockTo(app.services, '21:00');
+    expect(scheduler.delivered).toMatchObject([
+      { body: 'On now: it started early, at 20:00 on Indosiar' },
+    ]);
+  });
+
+  test('says in its notification that the match is no longer listed', async () => {
+    source.removeProgramme('match');
+    await refetchGuide(app);
+    expect(listPendingNotifications(app)).toMatchObject([
+      { fireAt: parseWib('20:35'), body: 'Schedule changed: it was listed at 20:45 on Indosiar' },
+    ]);
+  });
+
+  test('names the teams that a refetch has corrected', async () => {
+    await publishMatch({ episodeTitle: 'Persija vs Persib' });
+    expect(listPendingNotifications(app)).toMatchObject([{ title: 'Liga 1: Persija vs Persib' }]);
+  });
+});
+
+describe("a follow's reminder", () => {
+  const REFINED_TITLE = 'Liga 1 Pekan 17 (L)';
+
+  beforeEach(() => app.actions.addFollow({ kind: 'query', text: 'persija' }));
+
+  test.each(['match', 'match-2'])('moves with a refined title under the id %s', async (id) => {
+    await publishMatch({ id, title: REFINED_TITLE, ...createTimes('20:30', '22:30') });
+    expect(listPendingNotifications(app)).toMatchObject([{ fireAt: parseWib('20:20') }]);
+  });
+
+  test('stays cancelled when the title is refined', async () => {
+    await app.actions.cancelReminder('match');
+    await publishMatch({ id: 'match-2', title: REFINED_TITLE });
+    expect(listActiveReminders(app)).toEqual([]);
+  });
+
+  test.each([
+    ['Liga 1', 1],
+    ['Liga 1 (R)', 0],
+  ])('of a live match that becomes "%s" leaves %d notifications', async (title, expectedCount) => {
+    await publishMatch({ title });
+    expect(listPendingNotifications(app)).toHaveLength(expectedCount);
+  });
+
+  test('does not notify again when its follow is removed and restored', async () => {
+    const [follow] = app.stores.follows$.peek();
+    await advanceClockTo(app.services, '20:36');
+
+    await app.actions.restoreFollow(follow, await app.actions.removeFollow(follow.id));
+
+    expect(listActiveReminders(app)).toMatchObject([{ state: 'fired' }]);
+    expect(scheduler.delivered).toHaveLength(1);
+  });
+});
