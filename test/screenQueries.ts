@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 /** The label of a programme row or a grid block has a time range. */
 const PROGRAMME_LABEL = /, \d\d:\d\d–\d\d:\d\d.*$/;
 
-export function getLabel({ props }) {
-  return props['aria-label'] ?? props.accessibilityLabel;
+/** Jest's View, Text and TextInput skip the conversion of `aria-label`. A Switch has none. */
+export function getLabel({ type, props }) {
+  return props.accessibilityLabel ?? (/Switch/.test(type) ? undefined : props['aria-label']);
 }
 
 export function getText(node) {

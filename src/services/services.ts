@@ -44,7 +44,7 @@ export interface BackgroundRefresh {
   setEnabled(isEnabled: boolean): Promise<void>;
 }
 
-export type WebViewHandle = { goBack(): void };
+export type WebViewHandle = { goBack(): void; injectJavaScript(script: string): void };
 
 /** The props that a stand-in needs, narrowed to what the app passes. */
 type PageProps = { source: { uri: string }; onLoadEnd(): void; onError(): void };

@@ -110,7 +110,9 @@ describe('navigation', () => {
     await openWindow(SAME_SITE_URL);
     await openWindow(OTHER_SITE_URL);
 
-    expect(getWebView()).toHaveProp('source', { uri: SAME_SITE_URL });
+    expect(webViewHandle.injectJavaScript.mock.calls).toEqual([
+      [`location.assign("${SAME_SITE_URL}");`],
+    ]);
     expect(dialogs.openExternalUrl.mock.calls).toEqual([[OTHER_SITE_URL]]);
   });
 

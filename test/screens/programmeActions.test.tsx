@@ -1,10 +1,18 @@
 import { screen, within } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { installFakeClock } from '../clock';
 import { createFakeServices } from '../fakes/fakeServices';
 import { renderApp, seedReminders } from '../renderApp';
 import { createRecord, PROGRAMMES, TOMORROW } from '../sampleFeed';
-import { openUrl, pressControl, sendEvent, suspendCalls, waitUntil } from '../screenActions';
+import {
+  openUrl,
+  pressControl,
+  sendEvent,
+  suspendCalls,
+  typeQuery,
+  waitUntil,
+} from '../screenActions';
 import { openScreen, PROGRAMME_SCREENS } from '../screenCases';
 import { listHeadings } from '../screenQueries';
 
@@ -88,6 +96,16 @@ describe('bell', () => {
 
     expect(screen.getByText('Could not set the reminder. Try again.')).toBeOnTheScreen();
     expect(screen.getByLabelText(BELL_OFF)).not.toBeChecked();
+  });
+
+  test('closes the keyboard, which would cover its toast', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    await renderApp('/search');
+    await typeQuery('preman');
+
+    await pressControl(BELL_OFF);
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   test('names an overlapping reminder without blocking', async () => {

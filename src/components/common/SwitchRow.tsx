@@ -14,7 +14,8 @@ export function SwitchRow({ label, isOn, onToggle, ...labelProps }: Props): Reac
     <View className="min-h-14 flex-row items-center gap-3 px-3 py-2">
       <RowLabel {...labelProps} />
       <Switch
-        aria-label={label ?? labelProps.title}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label ?? labelProps.title}
         value={isOn}
         onValueChange={onToggle}
         hitSlop={12}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 export function goHome(): void {
   router.dismissTo('/');
@@ -42,5 +43,6 @@ export const SHEET_NAMES = [
 ] as const;
 
 export function openSheet(name: (typeof SHEET_NAMES)[number]): void {
+  Keyboard.dismiss();
   router.navigate(`/sheets/${name}`);
 }

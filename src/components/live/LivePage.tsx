@@ -32,7 +32,7 @@ export function LivePage({ liveUrl, initialUrl, onUrlChange, onRetry }: Props): 
   const { WebView, dialogs } = useApp().services;
   const webViewRef = useRef<WebViewHandle>(null);
   const escapedUrlRef = useRef<string>(null);
-  const [sourceUrl, setSourceUrl] = useState(initialUrl);
+  const [source] = useState({ uri: initialUrl });
   const [canGoBack, setCanGoBack] = useState(false);
   const [isLoading, setIsLoading] = useState(true);
   const [hasFailed, setHasFailed] = useState(false);
@@ -81,7 +81,7 @@ export function LivePage({ liveUrl, initialUrl, onUrlChange, onRetry }: Props): 
     <View className="flex-1">
       <WebView
         ref={webViewRef}
-        source={{ uri: sourceUrl }}
+        source={source}
         originWhitelist={ALL_ORIGINS}
         allowsFullscreenVideo
         allowsInlineMediaPlayback
@@ -92,7 +92,8 @@ export function LivePage({ liveUrl, initialUrl, onUrlChange, onRetry }: Props): 
           routeNavigation(url, isTopFrame)
         }
         onOpenWindow={({ nativeEvent: { targetUrl } }) => {
-          if (routeNavigation(targetUrl, true)) setSourceUrl(targetUrl);
+          if (!routeNavigation(targetUrl, true)) return;
+          webViewRef.current?.injectJavaScript(`location.assign(${JSON.stringify(targetUrl)});`);
         }}
         onNavigationStateChange={handleStateChange}
         onLoadProgress={({ nativeEvent }) => {
@@ -106,7 +107,11 @@ export function LivePage({ liveUrl, initialUrl, onUrlChange, onRetry }: Props): 
       />
       {isLoading && (
         <View className="absolute inset-0 items-center justify-center bg-background">
-          <ActivityIndicator aria-label={t('live.loading')} size="large" color={colors.primary} />
+          <ActivityIndicator
+            accessibilityLabel={t('live.loading')}
+            size="large"
+            color={colors.primary}
+          />
         </View>
       )}
     </View>
