@@ -101,7 +101,7 @@ export const GENRE_RULES: GenreRule[] = [
       formula drift, super formula, worldsbk, wsbk, arrc, wrc, wec, dtm, tcr, almc, alms, gtwc,
       w series, elms, ewc, gt3, gt4, imsa, nascar, indycar, le mans series, le mans cup,
       hours of le mans, le mans 24, gt world, super gt, carrera cup, porsche supercup,
-      ferrari challenge, extreme e`,
+      ferrari challenge, extreme e, mlmc`,
     category: 'motorsport, motorsports, motor sport, motor sports, sports motor, auto racing',
   },
 
@@ -133,9 +133,10 @@ export const GENRE_RULES: GenreRule[] = [
     title: `champions league, timnas, piala dunia, piala asia, piala presiden, piala indonesia,
       friendly match, international friendly, fc vs, arsenal, man city, man united, manchester city,
       manchester united, real madrid, juventus, matchweek, pl, euro 2024, euro 2028,
-      world cup qualifiers, european qualifiers, european qual, shopee cup`,
+      world cup qualifiers, european qualifiers, european qual, shopee cup, australia cup,
+      classic match, classic soccer, goals of the season`,
   },
-  { genre: 'motorsport', title: 'grand prix, ^ gp, macau gp' },
+  { genre: 'motorsport', title: 'grand prix, ^ gp, macau gp, ^ rally' },
 
   // The broadest terms come last.
   { genre: 'sport', title: 'sport, sports, sport7, olahraga, kabar arena, olympics, olimpiade' },
