@@ -73,6 +73,20 @@ test('takes a live URL from the catalog alone', async () => {
   expect(channels.find(({ id }) => id === 'rcti').liveUrl).toBe('https://www.rcti.tv/');
 });
 
+test("the channel's name does not end a programme with no stop", async () => {
+  await convertText(
+    formatXmltv(
+      formatProgrammeElement('<title>Berita</title>', { start: '202701071730 +0700', stop: '' }),
+      formatProgrammeElement('<title>RCTI</title>', { start: '202701071800 +0700', stop: '' }),
+      formatProgrammeElement('<title>Sinetron</title>')
+    )
+  );
+  expect(readFeedFile('days/2027-01-07.json')).toMatchObject([
+    { title: 'Berita', end: '2027-01-07T12:00:00Z' },
+    { title: 'Sinetron' },
+  ]);
+});
+
 test('a second run produces the same bytes', async () => {
   await convertText(XMLTV);
   expect((await convertText(XMLTV)).message).toContain('0 of 16 files changed');
@@ -95,7 +109,7 @@ test.each([
     /guide.xml:8: truncated/,
   ],
   [
-    'expired listings',
+    'expired programmes',
     XMLTV.replaceAll('2027', '2026'),
     /guide.xml: no programme in the range.*\n.*covers 2026-01-07/,
   ],

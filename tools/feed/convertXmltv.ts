@@ -9,7 +9,7 @@ import { writeFeed } from './output/writeFeed';
 import { buildSchedule } from './schedule/buildSchedule';
 import { formatDrops, type Summary } from './summary';
 import type { ChannelSchedule } from './types';
-import { type Listings, readListings } from './xmltv/listings';
+import { type XmltvInput, readInput } from './xmltv/input';
 
 export type ConversionOptions = {
   /** In order of precedence. */
@@ -22,8 +22,8 @@ export type ConversionOptions = {
 /** The day before the start date, the start date, and the 13 days after it. */
 const FEED_DATE_COUNT = 15;
 
-function describeInput(listings: Listings, dropCounts: DropCounts): string[] {
-  const starts = listings.sources
+function describeInput(input: XmltvInput, dropCounts: DropCounts): string[] {
+  const starts = input.sources
     .flatMap(({ programmes }) => programmes.map(({ start }) => start))
     .sort((first, second) => first - second);
   const [firstStart, lastStart] = [starts.at(0), starts.at(-1)];
@@ -31,7 +31,7 @@ function describeInput(listings: Listings, dropCounts: DropCounts): string[] {
     firstStart === undefined || lastStart === undefined
       ? 'The input has no valid programme.'
       : `The input covers ${getWibDate(firstStart)} to ${getWibDate(lastStart)}; see --start-date.`;
-  return [description, ...formatDrops(dropCounts, listings.recordErrors)];
+  return [description, ...formatDrops(dropCounts, input.recordErrors)];
 }
 
 /** Converts XMLTV files to the JSON feed. It writes nothing until all input has been accepted. */
@@ -41,9 +41,9 @@ export async function convertXmltv(options: ConversionOptions): Promise<Summary>
   const dates = Array.from({ length: FEED_DATE_COUNT }, (_, index) => addDays(firstDate, index));
   const range = { start: getDateRange(firstDate).start, end: getDateRange(lastDate).end };
 
-  const listings = await readListings(options.inputPaths);
-  const dropCounts = { ...createDropCounts(), invalid: listings.invalidProgrammeCount };
-  const groups = groupSources(listings.sources);
+  const input = await readInput(options.inputPaths);
+  const dropCounts = { ...createDropCounts(), invalid: input.invalidProgrammeCount };
+  const groups = groupSources(input.sources);
   const schedules: ChannelSchedule[] = [];
   for (const group of groups) {
     if (options.isCatalogOnly && !group.catalogEntry) {
@@ -59,9 +59,7 @@ export async function convertXmltv(options: ConversionOptions): Promise<Summary>
   if (schedules.every(({ programmes }) => programmes.length === 0)) {
     const cause = `no programme in the range ${firstDate} to ${lastDate}`;
     throw new ConversionError(
-      [`${options.inputPaths.join(', ')}: ${cause}`, ...describeInput(listings, dropCounts)].join(
-        '\n'
-      )
+      [`${options.inputPaths.join(', ')}: ${cause}`, ...describeInput(input, dropCounts)].join('\n')
     );
   }
 
@@ -71,5 +69,5 @@ export async function convertXmltv(options: ConversionOptions): Promise<Summary>
   ];
   const changedFileCount = await writeFeed(options.outputDirectory, files);
   const omittedChannelCount = groups.length - schedules.length;
-  return { listings, schedules, omittedChannelCount, dropCounts, files, changedFileCount };
+  return { input, schedules, omittedChannelCount, dropCounts, files, changedFileCount };
 }

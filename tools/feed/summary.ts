@@ -1,10 +1,10 @@
 import type { DropCounts, DropReason } from './dropCounts';
 import type { FeedFile } from './output/serializeFeed';
 import type { ChannelSchedule } from './types';
-import type { Listings } from './xmltv/listings';
+import type { XmltvInput } from './xmltv/input';
 
 export type Summary = {
-  listings: Listings;
+  input: XmltvInput;
   schedules: ChannelSchedule[];
   omittedChannelCount: number;
   dropCounts: DropCounts;
@@ -19,7 +19,7 @@ const DROP_LABELS: [DropReason, string][] = [
   ['duplicate', 'duplicate'],
   ['clump', 'joined with a programme in the same time slot'],
   ['placeholder', 'placeholder'],
-  ['overlap', 'overlaps a source with higher precedence'],
+  ['overlap', 'overlaps another programme'],
   ['outsideRange', 'outside the date range'],
 ];
 const COUNT_WIDTH = 9;
@@ -44,20 +44,20 @@ export function formatDrops(dropCounts: DropCounts, recordErrors: string[]): str
 }
 
 export function formatSummary(summary: Summary): string {
-  const { listings, schedules, files } = summary;
+  const { input, schedules, files } = summary;
   const emptyChannelCount = schedules.filter(({ programmes }) => programmes.length === 0).length;
   const programmeCount = schedules.reduce((sum, { programmes }) => sum + programmes.length, 0);
   return [
     'Channels',
-    formatRow(listings.sources.length, 'XMLTV ids read'),
+    formatRow(input.sources.length, 'XMLTV ids read'),
     formatRow(schedules.length - emptyChannelCount, 'written with programmes'),
     formatRow(emptyChannelCount, 'written without programmes (in the catalog)'),
     formatRow(summary.omittedChannelCount, 'omitted (no programmes, or --catalog-only)'),
-    formatRow(listings.invalidChannelCount, 'invalid'),
+    formatRow(input.invalidChannelCount, 'invalid'),
     'Programmes',
-    formatRow(listings.programmeCount, 'read'),
+    formatRow(input.programmeCount, 'read'),
     formatRow(programmeCount, 'written'),
-    ...formatDrops(summary.dropCounts, listings.recordErrors),
+    ...formatDrops(summary.dropCounts, input.recordErrors),
     `Records per file (${summary.changedFileCount} of ${files.length} files changed)`,
     ...files.map(({ recordCount, relativePath }) => formatRow(recordCount, relativePath)),
   ].join('\n');

@@ -9,9 +9,3 @@ export function cleanText(text: string): string {
     .replace(IRREGULAR_WHITESPACE, ' ')
     .trim();
 }
-
-/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-}

@@ -13,7 +13,7 @@ export type SourceProgramme = Pick<
   hasProductionDetails: boolean;
 };
 
-/** The listings of one XMLTV channel id in one file. */
+/** The programmes of one XMLTV channel id in one file. */
 export type Source = {
   fileIndex: number;
   xmltvId: string;

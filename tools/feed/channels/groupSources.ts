@@ -1,51 +1,62 @@
+import { groupBy } from '~/domain/collections';
+import { compareText } from '~/domain/text';
+
 import { ConversionError } from '../errors';
-import { createShortHash } from '../hash';
 import { INPUT_LIMITS } from '../limits';
 import type { Source } from '../types';
-import { CATALOG, findCatalogEntry, isNationalChannel, listCatalogKeys } from './catalog';
-import { partitionHomonyms } from './homonyms';
-import { getNameKey, getSourceName, hasForeignId, parseXmltvId } from './names';
-import type { CatalogEntry, ChannelGroup } from './types';
+import { CATALOG, findEntryByName } from './catalog';
+import { hasCommonProgramme } from './commonProgramme';
+import { type ChannelIdentity, identifyChannel } from './identity';
+import { getNameKey, getSourceName } from './names';
+import type { ChannelGroup } from './types';
 
-const READABLE_ID = /^[a-z0-9]{1,40}$/;
+type Candidate = ChannelIdentity & { sources: Source[] };
+
 const CATALOG_BY_ID = new Map(CATALOG.map((entry) => [entry.id, entry]));
+const KIND_RANKS = { catalog: 0, named: 1, opaque: 2 };
 
-/** Returns the id of a channel outside the catalog. It never equals a catalog id. */
-function deriveChannelId(source: Source): string {
-  const nameKey = getNameKey(getSourceName(source));
-  if (CATALOG_BY_ID.has(nameKey)) return `${nameKey}-${parseXmltvId(source.xmltvId).country}`;
-  return READABLE_ID.test(nameKey) ? nameKey : createShortHash(nameKey || source.xmltvId);
+/** Returns one candidate per channel id, in an order that is independent of the input's. */
+function listCandidates(sources: Source[]): Candidate[] {
+  return [...groupBy(sources, (source) => identifyChannel(source).channelId).values()]
+    .map((members) => ({ ...identifyChannel(members[0]), sources: members }))
+    .sort(
+      (first, second) =>
+        KIND_RANKS[first.kind] - KIND_RANKS[second.kind] ||
+        compareText(first.channelId, second.channelId)
+    );
 }
 
-/** An id with a country means the same in every file. Any other, such as `101`, does not. */
-function getGlobalId(source: Source): string | null {
-  const { name, country } = parseXmltvId(source.xmltvId);
-  return country && /\p{L}/u.test(name) ? `${getNameKey(name)}.${country}` : null;
+/** All names of one catalog channel have one key. */
+function getCandidateNameKey({ channelId, kind, sources }: Candidate): string {
+  if (kind === 'catalog') return channelId;
+  const [name = channelId] = sources.map(getSourceName).sort();
+  return findEntryByName(name)?.id ?? getNameKey(name);
 }
 
-function groupByChannelId(sources: Source[]): Map<string, Source[]> {
-  const channelIdsByGlobalId = new Map<string, string>();
-  return Map.groupBy(sources, (source) => {
-    const globalId = getGlobalId(source);
-    const knownChannelId = globalId === null ? undefined : channelIdsByGlobalId.get(globalId);
-    const channelId = findCatalogEntry(source)?.id ?? knownChannelId ?? deriveChannelId(source);
-    if (globalId !== null) channelIdsByGlobalId.set(globalId, channelId);
-    return channelId;
-  });
+function isDuplicateChannel(candidate: Candidate, original: Candidate): boolean {
+  if (candidate.country !== null && candidate.country !== original.country) return false;
+  return candidate.sources.some((source) =>
+    original.sources.some((other) => hasCommonProgramme(source, other))
+  );
 }
 
-/** A national channel's name is unambiguous. Any other name needs a domestic id that agrees. */
-function isConfirmedSource(source: Source, catalogEntry: CatalogEntry | null): boolean {
-  if (isNationalChannel(catalogEntry)) return true;
-  const keys = catalogEntry ? listCatalogKeys(catalogEntry) : [getNameKey(getSourceName(source))];
-  return !hasForeignId(source) && keys.includes(getNameKey(parseXmltvId(source.xmltvId).name));
+/** Merges each of `candidates`, which have one name, into the first one that it duplicates. */
+function mergeDuplicateChannels(nameKey: string, candidates: Candidate[]): Candidate[] {
+  const limit = INPUT_LIMITS.sourcesPerChannelName;
+  if (candidates.flatMap(({ sources }) => sources).length > limit) {
+    throw new ConversionError(`channel "${nameKey}" exceeds the limit of ${limit} sources`);
+  }
+  const merged: Candidate[] = [];
+  for (const candidate of candidates) {
+    const original = merged.find((other) => isDuplicateChannel(candidate, other));
+    if (original) original.sources.push(...candidate.sources);
+    else merged.push(candidate);
+  }
+  return merged;
 }
 
-function createGroup(
-  id: string,
-  catalogEntry: CatalogEntry | null,
-  sources: Source[]
-): ChannelGroup {
+function createGroup(id: string, sources: Source[]): ChannelGroup {
+  const catalogEntry = CATALOG_BY_ID.get(id) ?? null;
   const channel = {
     id,
     name: catalogEntry?.name ?? sources.map(getSourceName)[0] ?? id,
@@ -55,25 +66,13 @@ function createGroup(
   return { channel, catalogEntry, sources };
 }
 
-function createGroups(channelId: string, sources: Source[]): ChannelGroup[] {
-  const limit = INPUT_LIMITS.sourcesPerChannelName;
-  if (sources.length > limit) {
-    throw new ConversionError(`channel "${channelId}" exceeds the limit of ${limit} sources`);
-  }
-  const catalogEntry = CATALOG_BY_ID.get(channelId) ?? null;
-  const confirmed = sources.filter((source) => isConfirmedSource(source, catalogEntry));
-  const unconfirmed = sources.filter((source) => !confirmed.includes(source));
-  return partitionHomonyms(confirmed, unconfirmed).map((partition, index) => {
-    const [firstSource] = partition;
-    return index > 0 && firstSource
-      ? createGroup(`${channelId}-${createShortHash(firstSource.xmltvId)}`, null, partition)
-      : createGroup(channelId, catalogEntry, partition);
-  });
-}
-
 /** Assigns each source to one channel. The result includes every catalog channel. */
 export function groupSources(sources: Source[]): ChannelGroup[] {
-  const sourcesByChannelId = groupByChannelId(sources);
+  const sourcesByChannelId = new Map(
+    [...groupBy(listCandidates(sources), getCandidateNameKey)]
+      .flatMap(([nameKey, candidates]) => mergeDuplicateChannels(nameKey, candidates))
+      .map((candidate) => [candidate.channelId, candidate.sources])
+  );
   const channelIds = new Set([...CATALOG_BY_ID.keys(), ...sourcesByChannelId.keys()]);
-  return [...channelIds].sort().flatMap((id) => createGroups(id, sourcesByChannelId.get(id) ?? []));
+  return [...channelIds].sort().map((id) => createGroup(id, sourcesByChannelId.get(id) ?? []));
 }

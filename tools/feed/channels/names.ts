@@ -11,6 +11,8 @@ type ParsedXmltvId = {
   edition: string | null;
 };
 
+export const DOMESTIC_COUNTRY = 'id';
+
 /** `Name.country@Feed`. `.tv` is a part of a name, as in `kompas.tv`. */
 const XMLTV_ID_PATTERN = /^(.+?)(?:(?:\.co)?\.(?!tv)([a-z]{2}|ID))?(?:@(\w+))?$/;
 /** The feeds under which Indonesian sources list a channel's main schedule. */
@@ -37,11 +39,6 @@ export function parseXmltvId(xmltvId: string): ParsedXmltvId {
     country: country?.toLowerCase() ?? null,
     edition,
   };
-}
-
-export function hasForeignId(source: Source): boolean {
-  const { country } = parseXmltvId(source.xmltvId);
-  return country !== null && country !== 'id';
 }
 
 /** Returns the first display name that is not a channel number, or else the name in the id. */

@@ -34,6 +34,7 @@ export const NATIONAL_CHANNELS: CatalogEntry[] = [
     logoUrl: 'https://i.imgur.com/YC7JCHo.png',
     liveUrl: 'https://www.daaitv.co.id/',
   },
+  { id: 'dmitv', name: 'DMI TV', aliases: ['Tawaf TV'], liveUrl: 'https://www.dmitv.id/' },
   {
     id: 'garudatv',
     name: 'Garuda TV',

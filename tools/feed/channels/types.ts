@@ -6,6 +6,8 @@ export type CatalogEntry = {
   name: string;
   /** Other names in sources. Case, spacing, punctuation and an HD suffix need no alias. */
   aliases?: string[];
+  /** The XMLTV ids with a foreign country under which Indonesian sources list this channel. */
+  foreignIds?: string[];
   /** Defaults to the logo in the sources. */
   logoUrl?: string;
   /** The broadcaster's own https site, never a distributor's or an aggregator's. */

@@ -65,6 +65,15 @@ test('refuses more channels than the app accepts', () => {
   expect(() => serializeChannels(schedules)).toThrow(/^channels.json would exceed .* records/);
 });
 
+test('refuses a day file with more brackets than the app accepts', () => {
+  const description = '{['.repeat(FEED_LIMITS.descriptionLength / 2);
+  const programmeCount = FEED_LIMITS.bracketCount / description.length;
+  const programmes = Array(programmeCount).fill(createProgramme('12:00- A', { description }));
+  expect(() => listRecords(createSchedule(programmes))).toThrow(
+    `limit of ${FEED_LIMITS.bracketCount} "{" and "[" characters`
+  );
+});
+
 test('refuses a day file larger than the app accepts', () => {
   const description = 'a'.repeat(FEED_LIMITS.descriptionLength);
   const programmeCount = Math.ceil(FEED_LIMITS.replyBytes / description.length);

@@ -1,12 +1,12 @@
 import { memoize } from '~/domain/collections';
 import { FEED_LIMITS } from '~/domain/limits';
+import { truncateText } from '~/domain/text';
 import { getDateRange, isOverlapping } from '~/domain/time';
 import type { Instant, WibDate } from '~/domain/types';
 
 import { ConversionError } from '../errors';
 import { createShortHash } from '../hash';
 import { getProgrammeRange } from '../schedule/programmeTimes';
-import { truncateText } from '../text';
 import type { ChannelSchedule, SourceProgramme } from '../types';
 
 export type FeedFile = { relativePath: string; content: Buffer; recordCount: number };
@@ -53,10 +53,13 @@ function createFeedFile(
   checkLimit(relativePath, records.length, maxRecordCount, 'records');
   const serializedRecords: string[] = [];
   let byteCount = '['.length;
+  let bracketCount = 1;
   for (const record of records) {
     const json = JSON.stringify(record);
     byteCount += Buffer.byteLength(json) + ','.length;
     checkLimit(relativePath, byteCount, FEED_LIMITS.replyBytes, 'bytes');
+    bracketCount += json.match(/[{[]/g)?.length ?? 0;
+    checkLimit(relativePath, bracketCount, FEED_LIMITS.bracketCount, '"{" and "[" characters');
     serializedRecords.push(json);
   }
   const content = Buffer.from(`[${serializedRecords.join(',')}]`);

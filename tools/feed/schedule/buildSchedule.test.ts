@@ -27,9 +27,44 @@ describe('one source', () => {
       ['10:00-12:00 A', '12:00- B'],
     ],
     [
-      'ends a programme with no stop at a placeholder',
+      'ends the last programme with no stop at a placeholder',
       ['10:00- A', '12:00- TBA'],
       ['10:00-12:00 A'],
+    ],
+    [
+      'continues a programme with no stop over a placeholder',
+      ['06:30- A', '07:00-08:00 Program AXN', '08:00-09:00 B'],
+      ['06:30-08:00 A', '08:00-09:00 B'],
+    ],
+    [
+      'ends a programme with no stop at a placeholder that fills a long gap',
+      ['06:30- A', '07:00- TBA', '18:00-19:00 B'],
+      ['06:30-07:00 A', '18:00-19:00 B'],
+    ],
+    [
+      'keeps a programme whole around short ones',
+      ['17:00-19:00 Liga 1', '17:10-17:15 Adzan', '18:00-18:05 Sekilas'],
+      ['17:00-19:00 Liga 1'],
+    ],
+    [
+      'cuts the overrun of a programme that contains a short one',
+      ['17:00-19:01 Liga 1', '17:10-17:15 Adzan', '19:00-20:00 B'],
+      ['17:00-19:00 Liga 1', '19:00-20:00 B'],
+    ],
+    [
+      'cuts a programme that overruns several',
+      ['10:00-13:00 A', '11:00-11:10 B', '11:10-14:00 C'],
+      ['10:00-11:00 A', '11:00-11:10 B', '11:10-14:00 C'],
+    ],
+    [
+      'cuts an all-day programme at the next start',
+      ['03:00-21:00 A', '04:00-04:05 B'],
+      ['03:00-04:00 A', '04:00-04:05 B'],
+    ],
+    [
+      'keeps a full-length programme inside another',
+      ['10:00-16:00 A', '11:00-12:00 B'],
+      ['10:00-11:00 A', '11:00-12:00 B'],
     ],
     ['takes a next start from outside the range', ['21:00- A', '23:00- B'], ['21:00-23:00 A']],
     ['prefers the duplicate that has a stop', ['10:00- A', '10:00-11:00 A'], ['10:00-11:00 A']],
@@ -106,7 +141,11 @@ describe('several sources', () => {
     ['11:00-12:15 X', ['11:00-12:00 X']],
     ['11:00- X', ['11:00-12:00 X']],
     ['11:55-13:00 X', []],
-    ['10:30-12:00 X', []],
+    ['10:59-12:00 X', ['11:00-12:00 X']],
+    ['10:59-12:01 X', ['11:00-12:00 X']],
+    ['10:59-12:00 A', ['11:00-12:00 A']],
+    ['10:15-11:30 X', []],
+    ['10:05-12:00 A', []],
   ])('%s fills an 11:00-12:00 gap as %j', (row, expected) => {
     const { rows } = mergeSources(
       createFileSource(0, '10:00-11:00 A', '12:00-13:00 B'),
@@ -114,6 +153,25 @@ describe('several sources', () => {
     );
     expect(rows).toEqual(['10:00-11:00 A', ...expected, '12:00-13:00 B']);
   });
+
+  test('a programme fills the gap after a short one that it contains', () => {
+    const { rows } = mergeSources(
+      createFileSource(0, '17:10-17:15 Adzan'),
+      createFileSource(1, '17:00-19:00 Liga 1')
+    );
+    expect(rows).toEqual(['17:10-17:15 Adzan', '17:15-19:00 Liga 1']);
+  });
+
+  test.each(['18:55', '19:00', '19:05'])(
+    'a programme with no stop takes the end of its duplicate at %s',
+    (start) => {
+      const { rows } = mergeSources(
+        createFileSource(0, '19:00- Film'),
+        createFileSource(1, `${start}-21:00 Film`)
+      );
+      expect(rows).toEqual(['19:00-21:00 Film']);
+    }
+  );
 
   test('the last programme of one file ends at the first of the next file', () => {
     const { rows } = mergeSources(

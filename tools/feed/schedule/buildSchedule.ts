@@ -6,6 +6,8 @@ import type { DropCounts } from '../dropCounts';
 import type { SourceProgramme } from '../types';
 import { cleanSource } from './cleanSource';
 import { fillGaps } from './fillGaps';
+import { fillMissingEnds } from './missingEnds';
+import { removeNestedProgrammes } from './nestedProgrammes';
 import { createPlaceholderFilter } from './placeholders';
 import { fillMissingEnd, getProgrammeRange } from './programmeTimes';
 import { type Sequence, splitSequences } from './sequences';
@@ -17,7 +19,7 @@ type RankedSequence = {
   durationMs: number;
 };
 
-/** Measures only the programmes in `range`, so that expired listings give no precedence. */
+/** Measures only the programmes in `range`, so that expired ones give no precedence. */
 function rankSequence(sequence: Sequence, fileIndex: number, range: TimeRange): RankedSequence {
   const ranges = sequence.map(getProgrammeRange).filter((other) => isOverlapping(other, range));
   const durationMs = ranges.reduce((sum, { start, end }) => sum + end - start, 0);
@@ -41,11 +43,10 @@ export function buildSchedule(
   const removePlaceholders = createPlaceholderFilter(group);
   const rankedSequences = group.sources.flatMap((source) => {
     const cleaned = cleanSource(source.programmes, dropCounts);
-    const programmes = removePlaceholders(cleaned);
+    const programmes = fillMissingEnds(removePlaceholders(cleaned), cleaned);
     dropCounts.placeholder += cleaned.length - programmes.length;
-    return splitSequences(programmes, dropCounts).map((sequence) =>
-      rankSequence(sequence, source.fileIndex, range)
-    );
+    const sequences = splitSequences(removeNestedProgrammes(programmes, dropCounts), dropCounts);
+    return sequences.map((sequence) => rankSequence(sequence, source.fileIndex, range));
   });
 
   let merged: SourceProgramme[] = [];

@@ -2,7 +2,6 @@ import { compactText } from '~/domain/text';
 
 import type { DropCounts } from '../dropCounts';
 import type { SourceProgramme } from '../types';
-import { fillMissingEnd } from './programmeTimes';
 
 function joinTexts(texts: (string | null)[]): string {
   return [...new Set(texts)].filter((text) => text !== null).join(' / ');
@@ -47,10 +46,7 @@ function cleanSlot(slot: SourceProgramme[], dropCounts: DropCounts): SourceProgr
   return joined;
 }
 
-/**
- * Sorts one source by start, drops zero-length programmes and duplicates, joins clumps, and sets
- * each missing end to the next start.
- */
+/** Sorts one source by start, drops zero-length programmes and duplicates, and joins clumps. */
 export function cleanSource(
   programmes: SourceProgramme[],
   dropCounts: DropCounts
@@ -61,8 +57,5 @@ export function cleanSource(
   dropCounts.zeroLength += programmes.length - sorted.length;
 
   const slotsByStart = Map.groupBy(sorted, ({ start }) => start);
-  const starts = [...slotsByStart.keys()];
-  return [...slotsByStart.values()].flatMap((slot, index) =>
-    cleanSlot(slot, dropCounts).map((programme) => fillMissingEnd(programme, starts[index + 1]))
-  );
+  return [...slotsByStart.values()].flatMap((slot) => cleanSlot(slot, dropCounts));
 }

@@ -1,42 +1,80 @@
 import { isSameTitle } from '~/domain/text';
+import type { Instant, TimeRange } from '~/domain/types';
 
 import type { DropCounts } from '../dropCounts';
 import type { SourceProgramme } from '../types';
+import { getProgrammeRange } from './programmeTimes';
 
-/**
- * Returns `candidate` cut to the gap between two programmes, or null when it starts outside the
- * gap or would lose more than half its duration. A start never moves: reminders depend on it.
- */
+function coversHalf(cover: TimeRange, { start, end }: TimeRange): boolean {
+  return Math.min(cover.end, end) - Math.max(cover.start, start) >= (end - start) / 2;
+}
+
+/** Sources disagree by some minutes on the times of one programme. */
+function isDuplicate(candidate: SourceProgramme, scheduled: SourceProgramme): boolean {
+  return (
+    isSameTitle(candidate.title, scheduled.title) &&
+    (candidate.start === scheduled.start ||
+      coversHalf(getProgrammeRange(candidate), getProgrammeRange(scheduled)))
+  );
+}
+
+/** Returns the free parts of `range`. A neighbour with no end lasts until a later start. */
+function listGaps(range: TimeRange, neighbours: SourceProgramme[]): TimeRange[] {
+  const gaps: TimeRange[] = [];
+  let gapStart = range.start;
+  for (const { start, end } of neighbours) {
+    gaps.push({ start: gapStart, end: start });
+    gapStart = Math.max(gapStart, end ?? (start < range.start ? start : range.end));
+  }
+  return [...gaps, { start: gapStart, end: range.end }].filter(({ start, end }) => start < end);
+}
+
+/** Returns `candidate` cut to the gap that holds at least half of it, or else null. */
 function fitCandidate(
   candidate: SourceProgramme,
-  previous: SourceProgramme | undefined,
-  next: SourceProgramme | undefined
+  neighbours: SourceProgramme[]
 ): SourceProgramme | null {
-  const { start, end } = candidate;
-  if (previous && (start === previous.start || start < (previous.end ?? start))) return null;
-  if (!next || end === null || end <= next.start) return candidate;
-  return next.start - start >= (end - start) / 2 ? { ...candidate, end: next.start } : null;
+  if (neighbours.length === 0) return candidate;
+  const range = getProgrammeRange(candidate);
+  const gap = listGaps(range, neighbours).find((other) => coversHalf(other, range));
+  if (!gap) return null;
+  return { ...candidate, start: gap.start, end: candidate.end === null ? null : gap.end };
 }
 
-function isDuplicate(first: SourceProgramme, second: SourceProgramme): boolean {
-  return first.start === second.start && isSameTitle(first.title, second.title);
-}
-
-/** Adds the `candidates` that fit the gaps of `schedule`. Both are in start order. */
+/**
+ * Adds the `candidates` that fit the gaps of `schedule`. Both are in start order. A programme with
+ * no end takes the end of its duplicate.
+ */
 export function fillGaps(
   schedule: SourceProgramme[],
   candidates: SourceProgramme[],
   dropCounts: DropCounts
 ): SourceProgramme[] {
   const additions: SourceProgramme[] = [];
-  let nextIndex = 0;
+  const duplicateEnds = new Map<SourceProgramme, Instant | null>();
+  let firstIndex = 0;
+  let endIndex = 0;
   for (const candidate of candidates) {
-    while ((schedule[nextIndex]?.start ?? Infinity) <= candidate.start) nextIndex += 1;
-    const previous = schedule[nextIndex - 1];
-    const fitted = fitCandidate(candidate, previous, schedule[nextIndex]);
+    const { start, end } = getProgrammeRange(candidate);
+    while ((schedule[firstIndex + 1]?.start ?? Infinity) <= start) firstIndex += 1;
+    while ((schedule[endIndex]?.start ?? Infinity) < end) endIndex += 1;
+    const neighbours = schedule.slice(firstIndex, endIndex);
+
+    const original = neighbours.find((neighbour) => isDuplicate(candidate, neighbour));
+    if (original) {
+      if (original.end === null) duplicateEnds.set(original, candidate.end);
+      dropCounts.duplicate += 1;
+      continue;
+    }
+    const fitted = fitCandidate(candidate, neighbours);
     if (fitted) additions.push(fitted);
-    else if (previous && isDuplicate(previous, candidate)) dropCounts.duplicate += 1;
     else dropCounts.overlap += 1;
   }
-  return schedule.concat(additions).sort((first, second) => first.start - second.start);
+
+  const merged = schedule.concat(additions).sort((first, second) => first.start - second.start);
+  return merged.map((programme, index) => {
+    const end = duplicateEnds.get(programme);
+    const nextStart = merged[index + 1]?.start ?? Infinity;
+    return end ? { ...programme, end: Math.min(end, nextStart) } : programme;
+  });
 }

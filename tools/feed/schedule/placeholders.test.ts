@@ -14,6 +14,9 @@ test.each([
   ['Program SCTV', 'SCTV'],
   ['TV One', 'tvOne'],
   ['NET TV', 'MDTV'],
+  ['The LEGO Channel', 'LEGO Channel'],
+  ['LEGO Channel', 'The LEGO Channel'],
+  ['DMI TV', 'Tawaf TV'],
   ['MNC Sports 2', 'MNC Sports 2'],
 ])('%j on %s is a placeholder', (title, channelName) => {
   const programme = createProgramme(`10:00-11:00 ${title}`, { description: 'Saluran televisi.' });

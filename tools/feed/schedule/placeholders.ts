@@ -38,10 +38,11 @@ const PLACEHOLDER_KEYS = new Set(
 const GENERIC_PREFIX = /^(?:programmes?|program|acara)\s/i;
 const MAX_BULLETIN_DURATION_MS = 2 * HOUR_MS;
 
-function classifyTitle(title: string, nameKeys: Set<string>): TitleKind {
+export function classifyTitle(title: string, nameKeys: Set<string>): TitleKind {
   const key = getNameKey(title);
   if (PLACEHOLDER_KEYS.has(key)) return 'placeholder';
-  if (nameKeys.has(key)) return 'channelName';
+  const keyVariants = [key, `the${key}`, key.replace(/^the/, '')];
+  if (keyVariants.some((variant) => nameKeys.has(variant))) return 'channelName';
   const isGenericTitle =
     GENERIC_PREFIX.test(title) && nameKeys.has(getNameKey(title.replace(GENERIC_PREFIX, '')));
   return isGenericTitle ? 'placeholder' : 'regular';
@@ -58,7 +59,7 @@ function findBulletins(
   const bulletins = new Set<SourceProgramme>();
   let intervalStart = -Infinity;
   let candidates: SourceProgramme[] = [];
-  for (const programme of programmes) {
+  for (const [index, programme] of programmes.entries()) {
     if (getTitleKind(programme.title) !== 'regular') {
       candidates.push(programme);
       continue;
@@ -68,7 +69,8 @@ function findBulletins(
         .filter(({ start, end }) => start >= intervalStart && (end ?? start) <= programme.start)
         .forEach((candidate) => bulletins.add(candidate));
     }
-    intervalStart = Math.max(intervalStart, programme.end ?? programme.start);
+    const programmeEnd = programme.end ?? programmes[index + 1]?.start ?? programme.start;
+    intervalStart = Math.max(intervalStart, programmeEnd);
     candidates = [];
   }
   return bulletins;

@@ -1,6 +1,6 @@
 import { memoize } from '~/domain/collections';
+import { truncateText } from '~/domain/text';
 
-import { truncateText } from '../text';
 import type { SourceProgramme } from '../types';
 import { findEpisodeLabel } from './episode';
 import { findImageUrl, listFieldTexts } from './fields';

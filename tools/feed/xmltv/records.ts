@@ -1,9 +1,9 @@
-import { DecodeStream } from 'encoding-sniffer';
 import { SaxesParser } from 'saxes';
 
 import { ConversionError, runFileOperation } from '../errors';
 import { INPUT_LIMITS } from '../limits';
-import { openInputFile } from './inputFile';
+import { escapeAmpersands } from './ampersands';
+import { openTextStream } from './inputFile';
 
 type Attributes = Record<string, string>;
 
@@ -39,6 +39,7 @@ function createRecordParser(path: string, onRecord: (record: XmltvRecord) => voi
   let hasRoot = false;
   let record: XmltvRecord | null = null;
   let field: XmltvField | null = null;
+  let pendingText = '';
   let writtenLength = 0;
   let previousRecordEnd = 0;
 
@@ -87,16 +88,18 @@ function createRecordParser(path: string, onRecord: (record: XmltvRecord) => voi
 
   return {
     writeChunk(chunk) {
-      parser.write(chunk);
-      writtenLength += chunk.length;
+      const { escapedText, remainder } = escapeAmpersands(pendingText + chunk);
+      parser.write(escapedText);
+      writtenLength += escapedText.length;
+      pendingText = remainder;
       // saxes buffers a whole text node or attribute before its event, so check between chunks.
-      if (writtenLength - previousRecordEnd > INPUT_LIMITS.recordLength) {
+      if (writtenLength + pendingText.length - previousRecordEnd > INPUT_LIMITS.recordLength) {
         throwParseError(`a record exceeds the limit of ${INPUT_LIMITS.recordLength} characters`);
       }
     },
     closeInput() {
-      if (depth > 0)
-        throwParseError('truncated file or unescaped "&": the input ends before </tv>');
+      parser.write(pendingText);
+      if (depth > 0) throwParseError('truncated file: the input ends before </tv>');
       parser.close();
     },
   };
@@ -109,8 +112,7 @@ export async function readRecords(
 ): Promise<void> {
   const parser = createRecordParser(path, onRecord);
   await runFileOperation(path, async () => {
-    const chunks = openInputFile(path).compose(new DecodeStream({ defaultEncoding: 'utf-8' }));
-    for await (const chunk of chunks.setEncoding('utf8')) parser.writeChunk(chunk);
+    for await (const chunk of openTextStream(path)) parser.writeChunk(chunk);
   });
   parser.closeInput();
 }

@@ -44,8 +44,8 @@ function parseOffsetMinutes(zone: string): number | null {
 }
 
 /**
- * Parses any prefix of `YYYYMMDDhhmmss` with an optional offset or zone name, which defaults to
- * UTC. Returns null for any other text, and for a date or time that does not exist.
+ * Parses `YYYYMMDDhhmmss +hhmm`. Trailing fields may be omitted, and the zone may be a name or
+ * absent (UTC). Returns null for any other text, and for a date or time that does not exist.
  */
 export function parseXmltvTime(text: string): Instant | null {
   const match = TIME_PATTERN.exec(text.trim());

@@ -1,8 +1,9 @@
+import { randomBytes } from 'node:crypto';
 import { truncateSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
 import { INPUT_LIMITS } from '../limits';
-import { readListings } from './listings';
+import { readInput } from './input';
 import { createTemporaryDirectory, formatProgrammeElement, formatXmltv } from '../testing/files';
 
 const PROGRAMME = formatProgrammeElement('<title>Café</title>');
@@ -19,7 +20,7 @@ test.each([
   ['latin1.xml', Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${XMLTV}`, 'latin1')],
   ['compressed.xml.gz', gzipSync(XMLTV)],
 ])('decodes %s', async (name, content) => {
-  const { sources } = await readListings([directory.writeFile(name, content)]);
+  const { sources } = await readInput([directory.writeFile(name, content)]);
   expect(sources[0].programmes[0].title).toBe('Café');
 });
 
@@ -28,7 +29,7 @@ test('skips and counts invalid records, and keeps the others', async () => {
     'guide.xml',
     formatXmltv('<channel/>', formatProgrammeElement(''), PROGRAMME)
   );
-  expect(await readListings([path])).toMatchObject({
+  expect(await readInput([path])).toMatchObject({
     sources: [{ programmes: [{ title: 'Café' }] }],
     invalidChannelCount: 1,
     invalidProgrammeCount: 1,
@@ -41,7 +42,7 @@ test('skips and counts invalid records, and keeps the others', async () => {
 
 test('applies a <channel> that follows its programmes', async () => {
   const channel = '<channel id="RCTI.id"><display-name>RCTI HD</display-name></channel>';
-  const { sources } = await readListings([
+  const { sources } = await readInput([
     directory.writeFile('guide.xml', formatXmltv(PROGRAMME, channel)),
   ]);
   expect(sources).toMatchObject([{ displayNames: ['RCTI HD'], programmes: [{ title: 'Café' }] }]);
@@ -51,6 +52,8 @@ test.each([
   ['cut-in-tag.xml', `<tv>\n${PROGRAMME}\n<programme sta`, ':3: truncated file'],
   ['cut-after-record.xml', `<tv>\n${PROGRAMME}`, ':2: truncated file'],
   ['cut.xml.gz', gzipSync(XMLTV).subarray(0, 40), ': invalid gzip data: unexpected end of file'],
+  ['cut-in-cdata.xml', '<tv>\n<channel><![CDATA[A\nB', ':3: truncated file'],
+  ['gzip.xml', gzipSync(XMLTV), ': the file is gzip-compressed; add ".gz" to its name'],
   ['empty.xml', '', ':1: not an XMLTV file'],
   ['json.xml', '{"error":404}', ':1: not an XMLTV file'],
   ['html.xml', '<!DOCTYPE html>\n<html></html>', ':2: not an XMLTV file: the root is <html>'],
@@ -66,20 +69,17 @@ test.each([
   ['long-comment.xml', formatXmltv(`<!--${OVERSIZED_TEXT}-->`), ':2: a record exceeds'],
 ])('refuses %s with its path and the cause', async (name, content, expected) => {
   const path = directory.writeFile(name, content);
-  await expect(readListings([path])).rejects.toThrow(`${path}${expected}`);
+  await expect(readInput([path])).rejects.toThrow(`${path}${expected}`);
 });
 
-test('names the line of the record that has an unescaped ampersand', async () => {
-  const content = formatXmltv(formatProgrammeElement('<title>A & B</title>'), PROGRAMME);
-  await expect(readListings([directory.writeFile('guide.xml', content)])).rejects.toThrow(
-    /unescaped "&".*starts at line 2/
-  );
+test('reads an unescaped ampersand as text', async () => {
+  const content = formatXmltv(formatProgrammeElement('<title>Tom & Jerry</title>'), PROGRAMME);
+  const { sources } = await readInput([directory.writeFile('guide.xml', content)]);
+  expect(sources[0].programmes).toMatchObject([{ title: 'Tom & Jerry' }, { title: 'Café' }]);
 });
 
 test('refuses a missing file', async () => {
-  await expect(readListings([`${directory.path}/missing.xml`])).rejects.toThrow(
-    'missing.xml: ENOENT'
-  );
+  await expect(readInput([`${directory.path}/missing.xml`])).rejects.toThrow('missing.xml: ENOENT');
 });
 
 test('refuses a gzip bomb', async () => {
@@ -88,7 +88,7 @@ test('refuses a gzip bomb', async () => {
     gzipSync(Buffer.alloc(memberBytes))
   );
   const path = directory.writeFile('bomb.xml.gz', Buffer.concat(members));
-  await expect(readListings([path])).rejects.toThrow(
+  await expect(readInput([path])).rejects.toThrow(
     `limit of ${INPUT_LIMITS.byteCount} uncompressed bytes`
   );
 });
@@ -96,7 +96,25 @@ test('refuses a gzip bomb', async () => {
 test('applies the size limit to the total of all files', async () => {
   const path = directory.writeFile('sparse.xml', '');
   truncateSync(path, INPUT_LIMITS.byteCount / 2 + 1);
-  await expect(readListings([path, path])).rejects.toThrow('uncompressed bytes');
+  await expect(readInput([path, path])).rejects.toThrow('uncompressed bytes');
+});
+
+test.each(['utf8', 'utf16le'])(
+  'refuses too many programmes in %s before parsing',
+  async (encoding) => {
+    // The parser would refuse this content for its missing root element.
+    const content = `\ufeff${'<programme/>'.repeat(INPUT_LIMITS.programmeCount + 1)}`;
+    const path = directory.writeFile('guide.xml', Buffer.from(content, encoding));
+    await expect(readInput([path])).rejects.toThrow(
+      `${path}: the input exceeds the limit of ${INPUT_LIMITS.programmeCount} programmes`
+    );
+  }
+);
+
+test('refuses a partly read gzip file without an unhandled stream error', async () => {
+  const content = `<html>${randomBytes(1024 * 1024).toString('hex')}`;
+  const path = directory.writeFile('html.xml.gz', gzipSync(content));
+  await expect(readInput([path])).rejects.toThrow('not an XMLTV file');
 });
 
 test('refuses too many channel ids', async () => {
@@ -105,7 +123,7 @@ test('refuses too many channel ids', async () => {
     (_, index) => `<channel id="${index}"/>`
   );
   const path = directory.writeFile('guide.xml', formatXmltv(...channels));
-  await expect(readListings([path])).rejects.toThrow(
+  await expect(readInput([path])).rejects.toThrow(
     `limit of ${INPUT_LIMITS.sourceCount} channel ids`
   );
 });

@@ -2,11 +2,11 @@ import { ConversionError } from '../errors';
 import { INPUT_LIMITS } from '../limits';
 import type { Source } from '../types';
 import { findImageUrl, listFieldTexts } from './fields';
-import { checkInputSize } from './inputFile';
+import { checkInputFiles } from './inputFile';
 import { parseProgramme } from './programme';
 import { readRecords, type XmltvRecord } from './records';
 
-export type Listings = {
+export type XmltvInput = {
   /** In file order, then in order of first appearance. */
   sources: Source[];
   /** Includes the invalid programmes. */
@@ -19,23 +19,16 @@ export type Listings = {
 
 const MAX_RECORD_ERROR_COUNT = 10;
 
-async function appendFileListings(
-  listings: Listings,
+async function appendFileRecords(
+  input: XmltvInput,
   path: string,
   fileIndex: number
 ): Promise<void> {
   const sourcesById = new Map<string, Source>();
 
-  function checkLimit(record: XmltvRecord, count: number, limit: number, unit: string): void {
-    if (count <= limit) return;
-    throw new ConversionError(
-      `${path}:${record.line}: the input exceeds the limit of ${limit} ${unit}`
-    );
-  }
-
   function reportRecordError(record: XmltvRecord, cause: string): void {
-    if (listings.recordErrors.length < MAX_RECORD_ERROR_COUNT) {
-      listings.recordErrors.push(`${path}:${record.line}: <${record.name}> skipped: ${cause}`);
+    if (input.recordErrors.length < MAX_RECORD_ERROR_COUNT) {
+      input.recordErrors.push(`${path}:${record.line}: <${record.name}> skipped: ${cause}`);
     }
   }
 
@@ -44,8 +37,12 @@ async function appendFileListings(
     if (!source) {
       source = { fileIndex, xmltvId, displayNames: [], logoUrl: null, programmes: [] };
       sourcesById.set(xmltvId, source);
-      listings.sources.push(source);
-      checkLimit(record, listings.sources.length, INPUT_LIMITS.sourceCount, 'channel ids');
+      input.sources.push(source);
+      if (input.sources.length > INPUT_LIMITS.sourceCount) {
+        throw new ConversionError(
+          `${path}:${record.line}: the input exceeds the limit of ${INPUT_LIMITS.sourceCount} channel ids`
+        );
+      }
     }
     return source;
   }
@@ -53,7 +50,7 @@ async function appendFileListings(
   function addChannel(record: XmltvRecord): void {
     const xmltvId = record.attributes.id?.trim();
     if (!xmltvId || record.syntaxError) {
-      listings.invalidChannelCount += 1;
+      input.invalidChannelCount += 1;
       reportRecordError(record, record.syntaxError ?? 'missing id attribute');
       return;
     }
@@ -65,11 +62,10 @@ async function appendFileListings(
   }
 
   function addProgramme(record: XmltvRecord): void {
-    listings.programmeCount += 1;
-    checkLimit(record, listings.programmeCount, INPUT_LIMITS.programmeCount, 'programmes');
+    input.programmeCount += 1;
     const result = parseProgramme(record);
     if ('error' in result) {
-      listings.invalidProgrammeCount += 1;
+      input.invalidProgrammeCount += 1;
       reportRecordError(record, result.error);
       return;
     }
@@ -82,9 +78,9 @@ async function appendFileListings(
   });
 }
 
-export async function readListings(paths: string[]): Promise<Listings> {
-  await checkInputSize(paths);
-  const listings: Listings = {
+export async function readInput(paths: string[]): Promise<XmltvInput> {
+  await checkInputFiles(paths);
+  const input: XmltvInput = {
     sources: [],
     programmeCount: 0,
     invalidProgrammeCount: 0,
@@ -92,7 +88,7 @@ export async function readListings(paths: string[]): Promise<Listings> {
     recordErrors: [],
   };
   for (const [fileIndex, path] of paths.entries()) {
-    await appendFileListings(listings, path, fileIndex);
+    await appendFileRecords(input, path, fileIndex);
   }
-  return listings;
+  return input;
 }
