@@ -1,5 +1,5 @@
 import { createApp } from '~/data/createApp';
-import { findProgramme, findProgrammeOnAir } from '~/domain/guide';
+import { findProgramme, findCurrentInGuide } from '~/domain/guide';
 import { compareReminders, isActive } from '~/domain/reminders';
 
 import { finishAction, flushTasks, installFakeClock } from './clock';
@@ -30,8 +30,8 @@ export function getProgramme(app, programmeId) {
   return findProgramme(app.stores.guideStore.getGuide(), programmeId, Date.now());
 }
 
-export function getProgrammeOnAir(app, channelId) {
-  return findProgrammeOnAir(app.stores.guideStore.getGuide(), channelId, app.stores.now$.peek());
+export function getCurrentProgramme(app, channelId) {
+  return findCurrentInGuide(app.stores.guideStore.getGuide(), channelId, app.stores.now$.peek());
 }
 
 export function getFetchRecord(app, resource) {

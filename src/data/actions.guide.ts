@@ -83,31 +83,42 @@ export function createGuideActions(
   function isResourceDue(resource: Resource, scope: RefreshScope): boolean {
     const now = Date.now();
     const record = getRecord(resource);
-    const isCachedYesterday = resource === getOvernightDate(now) && Boolean(record?.lastSuccessAt);
-    return !isCachedYesterday && isFetchDue(record, scope, now);
+    const hasEnded =
+      resource === getOvernightDate(now) && record?.lastSuccessAt && record.lastEnd <= now;
+    return !hasEnded && isFetchDue(record, scope, now);
   }
 
   async function refreshGuide(scope: RefreshScope): Promise<void> {
-    const fetches: Promise<void>[] = [];
+    const fetches = new Map<Resource, Promise<void>>();
     function startFetch(resource: Resource): void {
       if (!isResourceDue(resource, scope)) return;
-      fetches.push(shareFetch(resource, () => fetchResource(resource)));
+      fetches.set(
+        resource,
+        shareFetch(resource, () => fetchResource(resource))
+      );
     }
 
-    // Home's data has the connection to itself, and the later dates follow in parallel.
     const today = getWibDate(Date.now());
     const overnightDate = getOvernightDate(Date.now());
     startFetch(CHANNELS_RESOURCE);
     startFetch(today);
     if (overnightDate) startFetch(overnightDate);
-    await Promise.all(fetches);
 
+    // Later dates take turns, so that each has a slow connection to itself and taps are answered
+    // between them. After a failure the rest start together, so that timeouts do not add up.
+    let hasFailure = false;
     for (const date of listGuideDates(today).slice(1)) {
-      if (fetches.length > 0) await yieldToEventLoop();
+      if (fetches.size > 0) {
+        if (!hasFailure) await Promise.all(fetches.values());
+        hasFailure ||= [...fetches.keys()].some(
+          (resource) => getRecord(resource)?.status === 'failed'
+        );
+        await yieldToEventLoop();
+      }
       startFetch(date);
     }
-    if (fetches.length === 0) return;
-    await Promise.all(fetches);
+    if (fetches.size === 0) return;
+    await Promise.all(fetches.values());
 
     await yieldToEventLoop();
     pruneProgrammes();

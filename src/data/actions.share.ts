@@ -1,4 +1,4 @@
-import { findProgrammeOnAir } from '~/domain/guide';
+import { findCurrentInGuide } from '~/domain/guide';
 import { getFullTitle } from '~/domain/programmeText';
 import type { Channel, Programme } from '~/domain/types';
 
@@ -21,7 +21,7 @@ export function createShareActions({
       return dialogs.shareText(`${getFullTitle(programme)} – ${channelName}, ${day} ${times}`);
     },
     shareChannel(channel) {
-      const programme = findProgrammeOnAir(guideStore.getGuide(), channel.id, Date.now());
+      const programme = findCurrentInGuide(guideStore.getGuide(), channel.id, Date.now());
       const summary = programme
         ? i18n.t('channel.shareText', {
             channel: channel.name,

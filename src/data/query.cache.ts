@@ -43,7 +43,7 @@ export function useWeekStatus(): LoadStatus {
   });
 }
 
-/** True when the device is offline or the last fetch of `date` or of the channels failed. */
+/** True without a connection, and after a failed fetch of `date` or of the channels. */
 export function useIsOffline(date: WibDate): boolean {
   return useStoreValue(({ guideStore, system$ }) => {
     const records = guideStore.fetchRecords$.get();

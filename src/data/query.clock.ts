@@ -22,11 +22,11 @@ export function useNow(): Instant {
   return useClockValue((now) => now);
 }
 
-/** Calls `listener` when the screen returns after more than `minAbsenceMs` out of view. */
-export function useAbsenceListener(minAbsenceMs: number, listener: () => void): void {
+/** Calls `listener` when the screen returns after more than `minElapsedMs` out of view. */
+export function useRefocusListener(minElapsedMs: number, listener: () => void): void {
   const screenClock$ = use(ScreenClockContext);
   const handleChange = useEffectEvent((elapsedMs: number) => {
-    if (elapsedMs > minAbsenceMs) listener();
+    if (elapsedMs > minElapsedMs) listener();
   });
   useEffect(
     () => screenClock$?.onChange(({ value, getPrevious }) => handleChange(value - getPrevious())),

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import {
   findProgramme,
-  findProgrammeOnAir,
+  findCurrentInGuide,
   findUpcomingProgramme,
   getChannelSchedule,
   getPhase,
@@ -39,9 +39,9 @@ export function useChannelName(channelId: string): string {
   );
 }
 
-export function useProgrammeOnAir(channelId: string): Programme | undefined {
+export function useCurrentProgramme(channelId: string): Programme | undefined {
   return useClockValue((now, { guideStore }) =>
-    findProgrammeOnAir(guideStore.getGuide(), channelId, now)
+    findCurrentInGuide(guideStore.getGuide(), channelId, now)
   );
 }
 

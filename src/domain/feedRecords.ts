@@ -5,7 +5,7 @@ import { memoize } from './collections';
 import { parseIsoInstant } from './isoInstant';
 import { FEED_LIMITS } from './limits';
 import { isOpenableLiveUrl } from './liveNavigation';
-import { normalizeText } from './text';
+import { normalizeText, truncateText } from './text';
 import { MINUTE_MS } from './time';
 import type { Channel, Programme } from './types';
 
@@ -96,7 +96,7 @@ function isValidId(id: string): boolean {
 
 function readText(field: unknown, maxLength: number): string | null {
   if (typeof field !== 'string') return null;
-  return field.trim().slice(0, maxLength) || null;
+  return truncateText(field.trim(), maxLength) || null;
 }
 
 /** Release builds load no http content, so only an https URL is kept. */

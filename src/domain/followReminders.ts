@@ -10,16 +10,13 @@ import {
   type ReminderContext,
   replaceReminder,
 } from './reminders';
+import { compareByStart } from './schedule';
 import type { Follow, Programme, Reminder } from './types';
 
 export const AIRINGS_PER_FOLLOW = 5;
 const MAX_FOLLOW_REMINDER_COUNT = 40;
 
 type Airing = Programme & { followId: string };
-
-function compareAirings(first: Programme, second: Programme): number {
-  return first.start - second.start;
-}
 
 /**
  * Returns the next airings of `follow` that the viewer has not cancelled. The follow's reminders
@@ -42,7 +39,7 @@ function selectAirings(
 
   const nextAirings = [...listFollowAirings(guide, follow, reminders, now), ...uncachedAirings]
     .filter(({ id }) => statesByProgrammeId.get(id) !== 'cancelled')
-    .sort(compareAirings)
+    .sort(compareByStart)
     .filter(
       ({ id }, index) => index < AIRINGS_PER_FOLLOW || statesByProgrammeId.get(id) === 'fired'
     );
@@ -73,7 +70,7 @@ export function applyFollows(
     follows.flatMap((follow) => selectAirings(follow, reminders, unmatchedReminders, context))
   )
     .filter((airing) => !manualProgrammeIds.has(airing.id))
-    .sort(compareAirings)
+    .sort(compareByStart)
     .slice(0, capacity);
 
   let nextReminders = reminders.flatMap((reminder) => {

@@ -31,7 +31,7 @@ export function layOutBlocks(schedule: Schedule, dateRange: TimeRange): GridBloc
 }
 
 /** Returns the instant in `dateRange` at which the device's clock shows 19:00. */
-export function getTonight(dateRange: TimeRange): Instant {
+export function getEveningStart(dateRange: TimeRange): Instant {
   const evening = dayjs(dateRange.start).startOf('day').hour(TONIGHT_HOUR);
   return (evening.isBefore(dateRange.start) ? evening.add(1, 'day') : evening).valueOf();
 }

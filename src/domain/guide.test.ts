@@ -1,7 +1,7 @@
 import { array, assert, boolean, integer, property, record } from 'fast-check';
 
 import { getOffsetX, layOutBlocks } from './gridLayout';
-import { findProgrammeOnAir, findUpcomingProgramme, getChannelSchedule, getPhase } from './guide';
+import { findCurrentInGuide, findUpcomingProgramme, getChannelSchedule, getPhase } from './guide';
 import { getDateRange, getWibDate, isOverlapping, MINUTE_MS } from './time';
 import { createFakeGuide } from '../../test/fakes/fakeGuide';
 import { createRecord, parseWib, TODAY, TOMORROW } from '../../test/sampleFeed';
@@ -19,7 +19,7 @@ test.each([
     ],
     [TOMORROW]: [createRecord('morning', 'rcti', 'Berita Pagi', `${TOMORROW} 05:00`)],
   });
-  expect(findProgrammeOnAir(guide, 'rcti', parseWib(time))?.id).toBe(currentId);
+  expect(findCurrentInGuide(guide, 'rcti', parseWib(time))?.id).toBe(currentId);
   expect(findUpcomingProgramme(guide, 'rcti', parseWib(time))?.id).toBe(nextId);
 });
 
@@ -95,7 +95,7 @@ describe('for random overlapping and repeated records around midnight', () => {
       const starts = timeRanges
         .filter(({ start, end }) => start <= now && now < end)
         .map(({ start }) => start);
-      expect(findProgrammeOnAir(guide, 'rcti', now)?.start ?? -Infinity).toBe(Math.max(...starts));
+      expect(findCurrentInGuide(guide, 'rcti', now)?.start ?? -Infinity).toBe(Math.max(...starts));
     });
   });
 

@@ -58,7 +58,7 @@ export function getChannelSchedule(guide: Guide, channelId: string, range: TimeR
   const days = guide.days.filter((day) => day.start < range.end && day.lastEnd > range.start);
   const daysInRange = days.filter((day) => day.start >= firstDateStart);
 
-  // A feed may list a programme only under the date on which it starts.
+  // Some feeds do not repeat a programme under the dates that it runs into.
   const ownSchedule = mergeDays(daysInRange, channelId);
   const isRangeStartCovered = findCurrentProgramme(ownSchedule, range.start) !== undefined;
   const schedule = isRangeStartCovered ? ownSchedule : mergeDays(days, channelId);
@@ -79,7 +79,7 @@ export function findDay(guide: Guide, instant: Instant): GuideDay | undefined {
   return guide.days.find((day) => day.start === dateStart);
 }
 
-export function findProgrammeOnAir(
+export function findCurrentInGuide(
   guide: Guide,
   channelId: string,
   now: Instant
@@ -106,8 +106,8 @@ export function findUpcomingProgramme(
 export function getPhase(guide: Guide, programme: Programme, now: Instant): ProgrammePhase {
   if (now < programme.start) return 'upcoming';
   if (now >= programme.end) return 'ended';
-  const programmeOnAir = findProgrammeOnAir(guide, programme.channelId, now) ?? programme;
-  return programmeOnAir.id === programme.id ? 'current' : 'ended';
+  const currentProgramme = findCurrentInGuide(guide, programme.channelId, now) ?? programme;
+  return currentProgramme.id === programme.id ? 'current' : 'ended';
 }
 
 /** Returns each cached programme of a known channel once, by channel. It parses every date. */

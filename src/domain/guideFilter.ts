@@ -42,8 +42,12 @@ export function findLastBoundary(listings: readonly ChannelListing[], now: Insta
   return boundary;
 }
 
+function isGenre(filter: GuideFilter): boolean {
+  return filter !== 'all' && filter !== 'favourites';
+}
+
 export function isFilterMatch(programme: Programme, filter: GuideFilter): boolean {
-  return filter === 'all' || filter === 'favourites' || getGenre(programme) === filter;
+  return !isGenre(filter) || getGenre(programme) === filter;
 }
 
 /** Keeps the channels that have a match. Their schedules stay whole. */
@@ -65,10 +69,25 @@ export function findHiddenMatchStart(
   visibleRange: TimeRange,
   now: Instant
 ): Instant | null {
-  if (filter === 'all' || filter === 'favourites') return null;
+  if (!isGenre(filter)) return null;
   const matches = listings.flatMap(({ schedule }) =>
     schedule.filter((programme) => isFilterMatch(programme, filter))
   );
   if (matches.some((programme) => isOverlapping(programme, visibleRange))) return null;
   return matches.sort(compareByStart).find(({ end }) => end > now)?.start ?? null;
+}
+
+/** For a genre, moves the channels whose matches have all ended behind the others. */
+export function sortByRemainingMatch(
+  listings: readonly ChannelListing[],
+  filter: GuideFilter,
+  now: Instant
+): readonly ChannelListing[] {
+  if (!isGenre(filter)) return listings;
+  const hasRemainingMatch = ({ schedule }: ChannelListing): boolean =>
+    schedule.some((programme) => programme.end > now && isFilterMatch(programme, filter));
+  return [
+    ...listings.filter(hasRemainingMatch),
+    ...listings.filter((listing) => !hasRemainingMatch(listing)),
+  ];
 }

@@ -1,6 +1,8 @@
 /** Limits of the JSON feed. The app enforces them, and the converter writes within them. */
 export const FEED_LIMITS = {
   replyBytes: 32 * 1024 * 1024,
+  /** The `{` and `[` characters of a reply. It bounds the memory that `JSON.parse` allocates. */
+  bracketCount: 500_000,
   channelCount: 5_000,
   programmesPerDate: 100_000,
   /** A record with a longer id is invalid. */

@@ -10,8 +10,8 @@ export function isOpenableLiveUrl(text: string): boolean {
 }
 
 /**
- * Returns the host of a valid `url` without `www.` or `m.`. The last two labels would not do:
- * `sctv.co.id` and `trans7.co.id` are different sites.
+ * Returns the host of a valid `url` without `www.` or `m.`. Nothing more is removed, or
+ * every broadcaster under `co.id` would count as one site.
  */
 export function getSiteDomain(url: string): string {
   return new URL(url).hostname.toLowerCase().replace(/^(www|m)\.(?=.+\.)/, '');

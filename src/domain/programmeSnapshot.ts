@@ -50,9 +50,9 @@ function listCandidates<Snapshot extends ProgrammeSnapshot>(
 }
 
 /**
- * Finds the cached programme of each snapshot that has not ended. A snapshot follows its id, unless
- * that id now has another title. When the id is gone, it follows the nearest programme with the
- * same channel and title that starts within two hours and has no snapshot of its own.
+ * Pairs each snapshot that has not ended with its cached programme. An id counts only while its
+ * title agrees. Snapshots whose ids are absent share out the unclaimed programmes of their channel
+ * and title within `MAX_SHIFT_MS`, the smallest shift first.
  */
 export function matchSnapshots<Snapshot extends ProgrammeSnapshot>(
   guide: Guide,

@@ -32,7 +32,11 @@ const getChannelText = memoizeByReference((channel: Channel) =>
 export const getGenre = memoizeByReference((programme: Programme) => classifyGenre(programme));
 
 /** Returns the current and upcoming programmes of `entries`, each once, in start order. */
-function selectFromNow(guide: Guide, entries: readonly TitleEntry[], now: Instant): Programme[] {
+function listRemainingProgrammes(
+  guide: Guide,
+  entries: readonly TitleEntry[],
+  now: Instant
+): Programme[] {
   const remaining: Programme[] = [];
   for (const { programmes } of entries) {
     for (const programme of programmes) {
@@ -50,7 +54,7 @@ export function listMatchingProgrammes(
   now: Instant
 ): Programme[] {
   const entries = indexTitles(guide).filter((entry) => isMatch(entry.text));
-  return selectFromNow(guide, entries, now);
+  return listRemainingProgrammes(guide, entries, now);
 }
 
 export function searchProgrammes(guide: Guide, query: string, now: Instant): Programme[] {
@@ -64,7 +68,7 @@ export function searchChannels(guide: Guide, query: string): Channel[] {
 
 export function listGenreProgrammes(guide: Guide, genre: Genre, now: Instant): Programme[] {
   const entries = indexTitles(guide).filter((entry) => getGenre(entry.programmes[0]) === genre);
-  return selectFromNow(guide, entries, now);
+  return listRemainingProgrammes(guide, entries, now);
 }
 
 export function listOtherAirings(guide: Guide, programme: Programme, now: Instant): Programme[] {

@@ -26,6 +26,11 @@ export function getDateRange(date: WibDate): TimeRange {
   return { start, end: start + DAY_MS };
 }
 
+/** Like `getDateRange`, for the same calendar date in the device's zone. */
+export function getDeviceDayRange(date: WibDate): TimeRange {
+  return { start: dayjs(date).valueOf(), end: dayjs(date).add(1, 'day').valueOf() };
+}
+
 /** Returns 00:00 WIB of the date that contains `instant`. */
 export function getDateStart(instant: Instant): Instant {
   return Math.floor((instant + WIB_OFFSET_MS) / DAY_MS) * DAY_MS - WIB_OFFSET_MS;

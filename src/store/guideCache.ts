@@ -41,9 +41,15 @@ const fetchRecordSchema = v.object({
   ),
 });
 
+function isOptionalText(value: unknown): boolean {
+  return value === null || typeof value === 'string';
+}
+
 // Content was validated when it was fetched. These checks only detect a damaged value.
 function isChannel(value: Partial<Channel> | null): value is Channel {
-  return typeof value?.id === 'string' && typeof value.name === 'string';
+  return (
+    typeof value?.id === 'string' && typeof value.name === 'string' && isOptionalText(value.liveUrl)
+  );
 }
 
 function isProgramme(value: Partial<Programme> | null): value is Programme {
@@ -52,7 +58,10 @@ function isProgramme(value: Partial<Programme> | null): value is Programme {
     typeof value.channelId === 'string' &&
     typeof value.title === 'string' &&
     typeof value.start === 'number' &&
-    typeof value.end === 'number'
+    typeof value.end === 'number' &&
+    isOptionalText(value.episodeTitle) &&
+    isOptionalText(value.description) &&
+    isOptionalText(value.category)
   );
 }
 

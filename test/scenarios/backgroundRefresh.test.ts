@@ -26,7 +26,7 @@ async function runTaskAt(time) {
   await finishAction(services.backgroundRefresh.runTask());
 }
 
-test('a run turns a newly published match into a scheduled notification', async () => {
+test('a run schedules the notification of a match that the feed has just added', async () => {
   await app.actions.addFollow({ kind: 'query', text: 'persib' });
   services.guideSource.programmes = [
     ...PROGRAMMES,

@@ -8,23 +8,23 @@ import { createFakeServices } from '../fakes/fakeServices';
 import {
   getFetchRecord,
   getProgramme,
-  getProgrammeOnAir,
+  getCurrentProgramme,
   launchApp,
   listActiveReminders,
   listRequestedDates,
   refetchGuide,
   setReminder,
 } from '../launchApp';
-import { createRecord, parseWib, PROGRAMMES, TODAY, TOMORROW } from '../sampleFeed';
+import { createRecord, createTimes, parseWib, PROGRAMMES, TODAY, TOMORROW } from '../sampleFeed';
 
 test('a first launch at 00:10 shows a film that is listed only under yesterday', async () => {
   installFakeClock(`${TOMORROW} 00:10`);
   const services = createFakeServices();
   services.guideSource.listsOnlyUnderStartDate = true;
-  expect(getProgrammeOnAir(await launchApp(services), 'rcti').id).toBe('film');
+  expect(getCurrentProgramme(await launchApp(services), 'rcti').id).toBe('film');
 });
 
-test('a record that two dates return is one search result and one reminder', async () => {
+test('a film listed under both of its dates is found and reminded of once', async () => {
   const app = await launchApp();
   await app.actions.addFollow({ kind: 'query', text: 'sinema' });
   await setReminder(app, 'film');
@@ -36,7 +36,7 @@ test('an empty reply for a date that has programmes keeps them and counts as fai
   const app = await launchApp();
   app.services.guideSource.programmes = [];
   await refetchGuide(app);
-  expect(getProgrammeOnAir(app, 'rcti').id).toBe('series');
+  expect(getCurrentProgramme(app, 'rcti').id).toBe('series');
   expect(getFetchRecord(app, TODAY).status).toBe('failed');
 });
 
@@ -54,7 +54,7 @@ describe('when B at 20:30–22:00 overlaps A at 19:00–21:00', () => {
   });
 
   test('B alone is current at 20:45', () => {
-    expect(getProgrammeOnAir(app, 'rcti').id).toBe('b');
+    expect(getCurrentProgramme(app, 'rcti').id).toBe('b');
     expect(getPhase(guide, getProgramme(app, 'a'), Date.now())).toBe('ended');
     expect(searchProgrammes(guide, 'acara', Date.now())).toMatchObject([{ id: 'b' }]);
   });
@@ -90,8 +90,22 @@ test('a resume after 9 hours updates the clock at once, then the reminders and s
   jumpClockTo(services, `${TOMORROW} 05:15`);
   services.device.resumeApp();
   expect(getWibDate(app.stores.now$.peek())).toBe(TOMORROW);
-  expect(getProgrammeOnAir(app, 'rcti').id).toBe('morning');
+  expect(getCurrentProgramme(app, 'rcti').id).toBe('morning');
   await flushTasks();
   expect(listActiveReminders(app)).toMatchObject([{ programmeId: 'race' }]);
   expect(listRequestedDates(services)).toEqual(listGuideDates(TOMORROW));
+});
+
+test("a refresh after midnight replaces yesterday's record of a running film", async () => {
+  const { services } = await launchApp();
+  jumpClockTo(services, `${TOMORROW} 00:20`);
+  const app = await launchApp(services);
+  services.guideSource.updateProgramme(
+    'film',
+    createTimes(`${TOMORROW} 00:45`, `${TOMORROW} 02:45`)
+  );
+
+  await refetchGuide(app);
+
+  expect(getCurrentProgramme(app, 'rcti')).toBeUndefined();
 });

@@ -3,7 +3,7 @@ import { listGuideDates } from '~/domain/time';
 import { flushTasks } from '../clock';
 import { createFakeServices } from '../fakes/fakeServices';
 import {
-  getProgrammeOnAir,
+  getCurrentProgramme,
   launchApp,
   listRequestedDates,
   refetchGuide,
@@ -36,7 +36,7 @@ test('a launch with a fresh cache makes no request', async () => {
 
 test('a launch reads only today for the current programmes', async () => {
   app = await launchApp(services);
-  CHANNELS.forEach(({ id }) => getProgrammeOnAir(app, id));
+  CHANNELS.forEach(({ id }) => getCurrentProgramme(app, id));
   expect(listAccessedDates(services.guideStorage.getString)).toEqual([TODAY]);
 });
 
@@ -68,4 +68,19 @@ test('a refresh yields to the event loop between dates', async () => {
   void app.actions.refreshGuide('all');
   await flushTasks();
   expect([...observedCounts]).toEqual([1, 2, 3, 4, 5, 6, 7]);
+});
+
+test('a later date is not requested while the one before it is pending', async () => {
+  services.guideSource.deferReply('2027-01-08');
+  void app.actions.refreshGuide('all');
+  await flushTasks();
+  expect(listRequestedDates(services)).toEqual(['2027-01-07', '2027-01-08']);
+});
+
+test('after a failure the remaining dates are requested together', async () => {
+  services.guideSource.failingResources = ['2027-01-07'];
+  services.guideSource.deferReply('2027-01-08');
+  void app.actions.refreshGuide('all');
+  await flushTasks();
+  expect(listRequestedDates(services)).toHaveLength(7);
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useProgrammeOnAir } from '~/data/query.guide';
+import { useCurrentProgramme } from '~/data/query.guide';
 import { getFullTitle } from '~/domain/programmeText';
 import type { Channel } from '~/domain/types';
 
@@ -17,7 +17,7 @@ export const ChannelRow = memo(function ChannelRow({
 }: {
   channel: Channel;
 }): ReactElement {
-  const programme = useProgrammeOnAir(channel.id);
+  const programme = useCurrentProgramme(channel.id);
   const nextText = useNextProgrammeText(channel.id, !programme);
   const subtitle = programme ? getFullTitle(programme) : nextText;
   return (

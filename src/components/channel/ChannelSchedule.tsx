@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNow, useTimeFormatter } from '~/data/query.clock';
-import { useChannelWindow, useProgrammeOnAir } from '~/data/query.guide';
+import { useChannelWindow, useCurrentProgramme } from '~/data/query.guide';
 import { useSetting } from '~/data/query.settings';
 import { groupBy } from '~/domain/collections';
 import type { Channel } from '~/domain/types';
@@ -38,7 +38,7 @@ export function ChannelSchedule({ channel }: { channel: Channel }): ReactElement
   const { formatDay } = useTimeFormatter();
   const now = useNow();
   const hours = useSetting('detailWindowHours');
-  const currentProgramme = useProgrammeOnAir(channel.id);
+  const currentProgramme = useCurrentProgramme(channel.id);
   const nextText = useNextProgrammeText(channel.id);
   const upcomingProgrammes = useChannelWindow(channel.id, hours);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useTimeFormatter } from '~/data/query.clock';
-import { useProgrammeOnAir, useUpcomingProgramme } from '~/data/query.guide';
+import { useCurrentProgramme, useUpcomingProgramme } from '~/data/query.guide';
 import { getFullTitle } from '~/domain/programmeText';
 import type { Channel, Programme } from '~/domain/types';
 
@@ -51,7 +51,7 @@ function CurrentProgramme({ programme }: { programme: Programme }): ReactElement
 type Props = { channel: Channel; width?: number };
 
 export const FavouriteCard = memo(function FavouriteCard({ channel, width }: Props): ReactElement {
-  const programme = useProgrammeOnAir(channel.id);
+  const programme = useCurrentProgramme(channel.id);
   const nextText = useNextProgrammeText(channel.id);
   return (
     <View className="rounded-card bg-card" style={{ width }}>

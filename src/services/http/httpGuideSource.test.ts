@@ -132,6 +132,11 @@ test.each([
   await expect(fetchReply()).rejects.toThrow(`the limit is ${limit}`);
 });
 
+test('a reply of too many objects is refused before it is parsed', async () => {
+  handleRequest = createHandler(200, `[${'{},'.repeat(FEED_LIMITS.bracketCount)}`);
+  await expect(source.fetchDay(TODAY)).rejects.toThrow(`${FEED_LIMITS.bracketCount} brackets`);
+});
+
 test('a byte order mark and characters that span chunks are decoded', async () => {
   const description = '字'.repeat(9000);
   writeDay(`\uFEFF${JSON.stringify(PROGRAMMES.map((record) => ({ ...record, description })))}`);

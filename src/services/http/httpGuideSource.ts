@@ -21,16 +21,26 @@ function assertReplySize(byteCount: number): void {
   }
 }
 
+function countOccurrences(text: string, character: string): number {
+  return text.split(character).length - 1;
+}
+
 /** Counts decompressed bytes as they arrive, because Content-Length can be absent or smaller. */
 async function readLimitedText(body: ReadableStream<Uint8Array>): Promise<string> {
   const reader = body.getReader();
   const decoder = new TextDecoder();
   let text = '';
   let byteCount = 0;
+  let bracketCount = 0;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     byteCount += chunk.value.byteLength;
     assertReplySize(byteCount);
-    text += decoder.decode(chunk.value, { stream: true });
+    const chunkText = decoder.decode(chunk.value, { stream: true });
+    bracketCount += countOccurrences(chunkText, '{') + countOccurrences(chunkText, '[');
+    if (bracketCount > FEED_LIMITS.bracketCount) {
+      throw new Error(`The feed reply exceeds the limit of ${FEED_LIMITS.bracketCount} brackets`);
+    }
+    text += chunkText;
   }
   return text + decoder.decode();
 }
