@@ -1,5 +1,5 @@
 const { PALETTES } = require('./src/theme/colors');
-const { FONT_FAMILIES } = require('./src/theme/typography');
+const { FONT_FAMILIES, TEXT_SIZES } = require('./src/theme/typography');
 
 const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 11, 12, 14, 32, 36];
 
@@ -16,14 +16,9 @@ module.exports = {
     fontFamily: FONT_FAMILIES,
     // Each weight is a font family, and Android drops a custom family when a weight is set.
     fontWeight: {},
-    fontSize: {
-      title: ['1.75rem', '2.25rem'],
-      heading: ['1.25rem', '1.625rem'],
-      subheading: ['1.0625rem', '1.4375rem'],
-      body: ['0.9375rem', '1.3125rem'],
-      caption: ['0.8125rem', '1.125rem'],
-      badge: ['0.625rem', '0.875rem'],
-    },
+    fontSize: Object.fromEntries(
+      Object.entries(TEXT_SIZES).map(([name, sizes]) => [name, sizes.map((dp) => `${dp / 16}rem`)])
+    ),
     // One step is 4 dp. Only text uses rem, so only text follows the system text size.
     spacing: Object.fromEntries(SPACING_STEPS.map((step) => [step, `${step * 4}px`])),
     extend: {

@@ -48,9 +48,7 @@ test('a 45-minute gap is 180 px of empty row', async ({ page }) => {
   expect(after.x - (before.x + before.width)).toBe(180);
 });
 
-test('the title of a long block stays in view while its start is scrolled away', async ({
-  page,
-}) => {
+test('a block that begins left of the viewport still shows its title', async ({ page }) => {
   await openGrid(page);
   await scrollGrid(page, 'horizontal', 22 * HOUR_WIDTH + 30);
   const title = getControl(page, /^Indosiar, .*21:00–23:30/).getByText('Konser Dangdut Malam');
@@ -86,7 +84,9 @@ test('the Tonight button moves the grid to 19:00', async ({ page }) => {
   );
 });
 
-test('the view, date and scroll position survive a visit to a detail screen', async ({ page }) => {
+test('Back from a programme returns to the same view, date and scroll position', async ({
+  page,
+}) => {
   await openGrid(page);
   await getControl(page, 'Tomorrow', 'radio').click();
   await scrollGrid(page, 'horizontal', 14 * HOUR_WIDTH);
@@ -107,4 +107,23 @@ test('a long press offers the bell, and the block then shows its reminder', asyn
   await getControl(page, /^ANTV, .*20:30–22:00/).click({ delay: 900, position: { x: 40, y: 30 } });
   await getControl(page, 'Remind me 10 min before').click();
   await expect(getControl(page, /^ANTV, .*20:30–22:00, reminder set/)).toBeVisible();
+});
+
+test('the Now button brings the chip of today into view', async ({ page }) => {
+  await openGrid(page);
+  await getControl(page, 'Wed 13', 'radio').click();
+  await getControl(page, 'Now').click();
+  await expect(getControl(page, 'Today', 'radio')).toBeInViewport({ ratio: 1 });
+});
+
+test('offline in landscape with text at 200%, a whole row is visible', async ({
+  page,
+  context,
+}) => {
+  await page.setViewportSize({ width: 740, height: 360 });
+  await setTextScale(page, 2);
+  await openGrid(page);
+  await context.setOffline(true);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(getControl(page, 'ANTV')).toBeInViewport({ ratio: 1 });
 });

@@ -6,11 +6,11 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { AppContext } from './data/appContext';
-import { createApp } from './data/createApp';
+import { type App, createApp } from './data/createApp';
 import type { Services } from './services/services';
 
 /** Starts the app on the `services` of an entry point. */
-export function registerApp(services: Services): void {
+export function registerApp(services: Services): App {
   void preventAutoHideAsync();
   const app = createApp(services);
   const routes = require.context('./app');
@@ -22,4 +22,5 @@ export function registerApp(services: Services): void {
       </AppContext>
     );
   });
+  return app;
 }

@@ -68,8 +68,8 @@ export function listScreenStrings() {
 
 /** Returns the distance in dp from the ruler's tick with `tickText` to the now-line. */
 export function measureNowLine(tickText) {
-  const { parent: centringView } = screen.getByTestId('now-line');
-  const lineX = getOffset(centringView, 'left') + getStyle(centringView).width / 2;
-  const [tick] = centringView.parent.queryAll((element) => getText(element) === tickText);
+  const { parent: lineView, props } = screen.getByTestId('now-line');
+  const lineX = getOffset(lineView, 'left') + props.width / 2;
+  const [tick] = lineView.parent.queryAll((element) => getText(element) === tickText);
   return lineX - getOffset(tick, 'left');
 }

@@ -1,5 +1,3 @@
-import './textScale.css';
-
 import { registerApp } from '~/registerApp';
 import type { SendRequest } from '~/services/http/httpGuideSource';
 import { createDevice } from '~/services/native/device';
@@ -13,6 +11,7 @@ import { createBrowserDialogs } from './browserDialogs';
 import { loadBrowserGuideStorage } from './browserGuideStorage';
 import { createBrowserScheduler } from './browserScheduler';
 import { BrowserWebView } from './BrowserWebView';
+import { subscribeToPull } from './pullToRefresh';
 import { createDevGuide } from '../devGuide';
 import { FIXTURE_MODES } from '../fixture/fixtureGuideSource';
 
@@ -43,6 +42,7 @@ const services: Omit<Services, 'guideStorage'> = {
   WebView: BrowserWebView,
 };
 
-void loadBrowserGuideStorage(guideStorageId).then((guideStorage) =>
-  registerApp({ ...services, guideStorage })
-);
+void loadBrowserGuideStorage(guideStorageId).then((guideStorage) => {
+  const { actions } = registerApp({ ...services, guideStorage });
+  subscribeToPull(() => void actions.refreshGuide('all'));
+});

@@ -60,6 +60,7 @@ export const english = {
     showAll: 'Show all channels',
     now: 'Now',
     nowAt: 'Now, {{time}}',
+    nextDate: 'Next day',
     tonight: 'Tonight',
     outsideFilter: 'not in the selected genre',
   },

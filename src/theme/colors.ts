@@ -32,6 +32,7 @@ export const PALETTES = { light: lightColors, dark: darkColors };
 /** Channel tiles have the same colours in both themes, as logos do. */
 export const TILE_COLORS = {
   text: '#FFFFFF',
-  logoBackground: lightColors.card,
+  /** A middle tone, because logos come in both white and black on a transparent ground. */
+  logoBackground: '#BCCBC8',
   backgrounds: ['#A32638', '#B34D0B', '#3A4A63', '#0E6B7A', '#6B3FA0', '#1F4FA0', '#23683A'],
 };

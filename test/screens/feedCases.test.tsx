@@ -53,7 +53,7 @@ test('on a first launch at 00:10, a film listed only under yesterday is on now',
   expect(screen.getByLabelText('RCTI, Sinema Malam, 23:30–01:30, On now')).toBeOnTheScreen();
 });
 
-test('a record that two dates return is one search result and one bell', async () => {
+test('a film listed under both of its dates has one search result and one bell', async () => {
   const { services } = await renderApp('/search');
   await typeQuery('sinema');
   expect(listProgrammes()).toEqual(['Sinema Malam, Today']);

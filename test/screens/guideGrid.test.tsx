@@ -219,6 +219,16 @@ describe('time scrolling', () => {
     expect(getRequestedOffset()).toBe(expectedHour * HOUR_WIDTH);
   });
 
+  test('at the end of a date, a button opens the start of the next', async () => {
+    installFakeClock('23:50');
+    await renderGrid();
+
+    await pressControl('Next day');
+
+    expect(screen.getByLabelText('Tomorrow')).toBeChecked();
+    expect(getRequestedOffset()).toBe(0);
+  });
+
   test('another date has no now-line, and its Now button returns to today', async () => {
     await renderGrid();
 

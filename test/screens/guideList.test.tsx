@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { jumpClockTo } from '../clock';
 import { createFakeServices } from '../fakes/fakeServices';
 import { renderApp } from '../renderApp';
-import { TOMORROW } from '../sampleFeed';
+import { createRecord, TOMORROW } from '../sampleFeed';
 import { pressControl, pullToRefresh, resumeApp, setIsOnline, waitUntil } from '../screenActions';
 import { renderPopulatedApp } from '../screenCases';
 import { getLabel, listHeadings, listProgrammes } from '../screenQueries';
@@ -215,4 +215,22 @@ describe('offline banner', () => {
     await pressControl('Retry');
     expect(listProgrammes()).toContain('MotoGP Mandalika');
   });
+});
+
+test('a programme that starts on another day names that day', async () => {
+  await renderApp('/guide');
+  await pressControl('Tomorrow');
+  expect(screen.getByLabelText('Sinema Malam, 23:30–01:30, Today, Film')).toHaveTextContent(
+    /Today/
+  );
+});
+
+test('a genre lists the channels whose matches have ended last', async () => {
+  const programmes = [
+    createRecord('ended', 'indosiar', 'Liga 1', '15:00', '17:00'),
+    createRecord('upcoming', 'trans7', 'Liga 1', '21:00', '23:00'),
+  ];
+  await renderApp('/guide', createFakeServices({ programmes }));
+  await pressControl('Football');
+  expect(listHeadings()).toEqual(['Guide', 'Trans7', 'Indosiar']);
 });

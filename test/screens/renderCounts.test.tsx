@@ -177,3 +177,13 @@ describe('a tap', () => {
     }
   );
 });
+
+test('a launch to Home reads only the stored programmes of today', async () => {
+  const { services } = await renderApp();
+  services.guideStorage.getString.mockClear();
+
+  await renderApp('/', services);
+
+  const keys = services.guideStorage.getString.mock.calls.flat();
+  expect(keys.filter((key) => /^content:\d/.test(key))).toEqual(['content:2027-01-07']);
+});

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-const VARIANT_CLASSES = {
-  title: 'font-extrabold text-title',
-  heading: 'font-extrabold text-heading',
-  subheading: 'font-semibold text-subheading',
-  label: 'font-semibold text-body',
-  body: 'font-regular text-body',
-  smallLabel: 'font-semibold text-caption',
-  caption: 'font-regular text-caption',
-  badge: 'font-extrabold text-badge',
+import { useSystemValue } from '~/data/query.settings';
+import { LIMITED_FONT_SCALE, TEXT_SIZES } from '~/theme/typography';
+
+const VARIANTS = {
+  title: { classes: 'font-extrabold text-title', sizes: TEXT_SIZES.title },
+  heading: { classes: 'font-extrabold text-heading', sizes: TEXT_SIZES.heading },
+  subheading: { classes: 'font-semibold text-subheading', sizes: TEXT_SIZES.subheading },
+  label: { classes: 'font-semibold text-body', sizes: TEXT_SIZES.body },
+  body: { classes: 'font-regular text-body', sizes: TEXT_SIZES.body },
+  smallLabel: { classes: 'font-semibold text-caption', sizes: TEXT_SIZES.caption },
+  caption: { classes: 'font-regular text-caption', sizes: TEXT_SIZES.caption },
+  badge: { classes: 'font-extrabold text-badge', sizes: TEXT_SIZES.badge },
 };
 
 const COLOR_CLASSES = {
@@ -20,26 +23,42 @@ const COLOR_CLASSES = {
   live: 'text-live',
 };
 
-/** Headings are large already, and at twice their size one word is wider than a small phone. */
-const HEADING_MAX_SCALE = 1.4;
-
 export type TextColor = keyof typeof COLOR_CLASSES;
 
-type Props = TextProps & { variant?: keyof typeof VARIANT_CLASSES; color?: TextColor };
+function ScaleLimitedText({
+  sizes: [fontSize, lineHeight],
+  ...props
+}: TextProps & { sizes: readonly [number, number] }): ReactElement {
+  const scale = Math.min(useSystemValue('fontScale'), LIMITED_FONT_SCALE);
+  return (
+    <Text
+      allowFontScaling={false}
+      style={{ fontSize: fontSize * scale, lineHeight: lineHeight * scale }}
+      {...props}
+    />
+  );
+}
+
+type Props = Omit<TextProps, 'style'> & {
+  variant?: keyof typeof VARIANTS;
+  color?: TextColor;
+  isScaleLimited?: boolean;
+};
 
 export function AppText({
   variant = 'body',
   color = 'text',
+  isScaleLimited,
   className = '',
   ...props
 }: Props): ReactElement {
-  const isHeading = variant === 'title' || variant === 'heading';
-  return (
-    <Text
-      role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? HEADING_MAX_SCALE : undefined}
-      className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
-      {...props}
-    />
+  const { classes, sizes } = VARIANTS[variant];
+  const textProps = { className: `${classes} ${COLOR_CLASSES[color]} ${className}`, ...props };
+  if (variant === 'title' || variant === 'heading')
+    return <ScaleLimitedText role="heading" sizes={sizes} {...textProps} />;
+  return isScaleLimited ? (
+    <ScaleLimitedText sizes={sizes} {...textProps} />
+  ) : (
+    <Text {...textProps} />
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -32,9 +33,24 @@ export function ChipRow<Value extends string>({
   selectedValue,
   onSelect,
 }: Props<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  const [rowWidth, setRowWidth] = useState(0);
+  const [centresByValue, setCentresByValue] = useState<Partial<Record<Value, number>>>({});
+  const selectedCentre = centresByValue[selectedValue];
+  // The selected chip is the only thing that names the displayed date, so it is kept in view.
+  useEffect(() => {
+    if (selectedCentre === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCentre - rowWidth / 2), animated });
+  }, [selectedCentre, rowWidth, animated]);
+
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4">
@@ -48,10 +64,19 @@ export function ChipRow<Value extends string>({
               aria-checked={isSelected}
               label={option.label}
               className="justify-center py-0.5"
+              onLayout={({ nativeEvent: { layout } }) =>
+                setCentresByValue((centres) => ({
+                  ...centres,
+                  [option.value]: layout.x + layout.width / 2,
+                }))
+              }
               onPress={() => onSelect(option.value)}>
               <View
                 className={`rounded-full ${variant === 'filled' ? 'px-4 py-2' : 'px-3 py-1.5'} ${background}`}>
-                <AppText variant={variant === 'filled' ? 'label' : 'smallLabel'} color={color}>
+                <AppText
+                  isScaleLimited
+                  variant={variant === 'filled' ? 'label' : 'smallLabel'}
+                  color={color}>
                   {option.label}
                 </AppText>
               </View>

@@ -14,7 +14,7 @@ export function Notice({ icon, text, className = '', children }: Props): ReactEl
     <View className={`rounded-xl bg-tint px-3 ${className}`}>
       <View className="flex-row items-center gap-3 py-2">
         <Icon name={icon} size={20} color="text" />
-        <AppText role="alert" variant="caption" className="flex-1">
+        <AppText isScaleLimited role="alert" variant="caption" className="flex-1">
           {text}
         </AppText>
       </View>

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { useSystemValue } from '~/data/query.settings';
 import { useColors } from '~/theme/ThemeProvider';
-import { FONT_FAMILIES } from '~/theme/typography';
+import { FONT_FAMILIES, LIMITED_FONT_SCALE } from '~/theme/typography';
 
 import type { ChoiceProps } from './ChipRow';
 
@@ -26,9 +26,11 @@ export function SegmentedChoice<Value>({
 }: ChoiceProps<Value>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const fontScale = useSystemValue('fontScale');
-  // Only the Android control follows the system text size by itself.
-  const fontSize = Platform.OS === 'android' ? FONT_SIZE : FONT_SIZE * fontScale;
+  const systemScale = useSystemValue('fontScale');
+  // Only the Android control follows the system text size by itself, and it has no limit.
+  const isSelfScaling = Platform.OS === 'android';
+  const fontScale = isSelfScaling ? systemScale : Math.min(systemScale, LIMITED_FONT_SCALE);
+  const fontSize = isSelfScaling ? FONT_SIZE : FONT_SIZE * fontScale;
   const labels = options.map((option) => option.label);
   return (
     <SegmentedControl

@@ -15,19 +15,18 @@ type Props = { channel: Channel; isFavourite: boolean };
 export function ChannelSectionHeader({ channel, isFavourite }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="bg-background">
+    <View className="flex-row items-center gap-2 bg-background pb-2 pr-6 pt-3">
+      <ChannelLogo channelId={channel.id} size={30} />
+      <AppText role="heading" variant="subheading" numberOfLines={1} className="shrink pl-1">
+        {channel.name}
+      </AppText>
+      {isFavourite && <Icon name="star" size={15} color="star" />}
+      {/* The button lies over the heading, because a screen reader skips a heading inside one. */}
       <Touchable
         label={joinLabel(channel.name, isFavourite && t('channel.favourite'))}
-        className="flex-row items-center gap-2 pb-2 pt-3"
+        className="absolute inset-0 items-end justify-center pt-1 active:bg-background"
         onPress={() => openChannel(channel.id)}>
-        <ChannelLogo channelId={channel.id} size={30} />
-        <AppText role="heading" variant="subheading" numberOfLines={1} className="shrink pl-1">
-          {channel.name}
-        </AppText>
-        {isFavourite && <Icon name="star" size={15} color="star" />}
-        <View className="grow items-end">
-          <Icon name="chevron-forward" size={18} />
-        </View>
+        <Icon name="chevron-forward" size={18} />
       </Touchable>
     </View>
   );

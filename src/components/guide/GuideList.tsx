@@ -3,10 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useClockValue } from '~/data/query.clock';
 import { type ChannelListing, findLastBoundary, type GuideFilter } from '~/domain/guideFilter';
+import { getDeviceDayRange } from '~/domain/time';
 import type { WibDate } from '~/domain/types';
 
 import { ChannelSectionHeader } from './ChannelSectionHeader';
-import { createSectionItems, type EndedProgrammesItem, type GuideListItem } from './guideListItems';
+import {
+  createGuideListItems,
+  type EndedProgrammesItem,
+  type GuideListItem,
+} from './guideListItems';
 import { AppText } from '../common/AppText';
 import { CardRow } from '../common/Card';
 import { DisclosureRow } from '../common/DisclosureRow';
@@ -68,15 +73,21 @@ export function GuideList({ date, listings, filter }: Props): ReactElement {
   const now = useClockValue((instant) => findLastBoundary(listings, instant));
 
   const { items, headerIndices } = useMemo(() => {
-    const options = { filter, now, expandedChannelIds, onToggle };
-    const sectionItems = listings.flatMap((listing) => createSectionItems(listing, options));
+    const options = {
+      filter,
+      now,
+      dayRange: getDeviceDayRange(date),
+      expandedChannelIds,
+      onToggle,
+    };
+    const sectionItems = createGuideListItems(listings, options);
     return {
       items: sectionItems,
       headerIndices: [...sectionItems.keys()].filter(
         (index) => sectionItems[index]?.type === 'header'
       ),
     };
-  }, [listings, filter, now, expandedChannelIds]);
+  }, [listings, date, filter, now, expandedChannelIds]);
 
   return (
     <VirtualList

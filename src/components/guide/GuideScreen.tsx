@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useDateStatus } from '~/data/query.cache';
 import { useToday } from '~/data/query.clock';
 import { useChannelListings } from '~/data/query.guide';
-import { useSetting, useSystemValue } from '~/data/query.settings';
+import { useSetting } from '~/data/query.settings';
 import type { GuideFilter } from '~/domain/guideFilter';
 import { GUIDE_VIEWS, type GuideView } from '~/domain/settings';
 import { listGuideDates } from '~/domain/time';
@@ -18,13 +18,13 @@ import { OfflineBanner } from '../common/OfflineBanner';
 import { Screen, ScreenTitle } from '../common/Screen';
 import { SegmentedChoice } from '../common/SegmentedChoice';
 
-/** From this width the dates share the title's line, which leaves room for rows in landscape. */
+/** From this width the header takes two lines, which leaves room for rows in landscape. */
 const WIDE_HEADER_WIDTH = 600;
 
 function GuideBrowser({ initialView }: { initialView: GuideView }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const isWide = useWindowDimensions().width / useSystemValue('fontScale') >= WIDE_HEADER_WIDTH;
+  const isWide = useWindowDimensions().width >= WIDE_HEADER_WIDTH;
   const [view, setView] = useState(initialView);
   const [filter, setFilter] = useState<GuideFilter>('all');
   const [selectedDate, setSelectedDate] = useState<WibDate>();
@@ -44,8 +44,12 @@ function GuideBrowser({ initialView }: { initialView: GuideView }): ReactElement
       {!isWide && <View className="pt-2">{dateChips}</View>}
       {status === 'ready' ? (
         <>
-          <FilterChips listings={listings} filter={filter} onSelect={setFilter} />
-          <OfflineBanner date={date} className="mx-4 mb-1" />
+          <View className={isWide ? 'flex-row items-center' : ''}>
+            <View className={isWide ? 'flex-1' : ''}>
+              <FilterChips listings={listings} filter={filter} onSelect={setFilter} />
+            </View>
+            <OfflineBanner date={date} className={`mx-4 my-1 ${isWide ? 'w-3/5' : ''}`} />
+          </View>
           <GuideContent
             view={view}
             date={date}

@@ -1,6 +1,11 @@
-import { type ChannelListing, type GuideFilter, isFilterMatch } from '~/domain/guideFilter';
+import {
+  type ChannelListing,
+  type GuideFilter,
+  isFilterMatch,
+  sortByRemainingMatch,
+} from '~/domain/guideFilter';
 import { findCurrentProgramme } from '~/domain/schedule';
-import type { Channel, Instant } from '~/domain/types';
+import type { Channel, Instant, TimeRange } from '~/domain/types';
 
 import type { RowPosition } from '../common/Card';
 import { createProgrammeItems, type ProgrammeItem } from '../programme/programmeItems';
@@ -24,12 +29,14 @@ export type GuideListItem =
 type SectionOptions = {
   filter: GuideFilter;
   now: Instant;
+  /** The displayed date on the device's clock. A programme outside it names its day. */
+  dayRange: TimeRange;
   expandedChannelIds: readonly string[];
   onToggle(channelId: string): void;
 };
 
 /** Returns one channel's header and rows, with its ended programmes folded behind one row. */
-export function createSectionItems(
+function createSectionItems(
   { channel, isFavourite, schedule }: ChannelListing,
   { filter, now, expandedChannelIds, onToggle }: SectionOptions
 ): GuideListItem[] {
@@ -46,8 +53,9 @@ export function createSectionItems(
   const remaining = matches.filter(
     (programme) => programme.start > now || programme === currentProgramme
   );
-  if (remaining.length === matches.length)
+  if (remaining.length === matches.length) {
     return [header, ...createProgrammeItems(matches, 'schedule')];
+  }
 
   const isExpanded = expandedChannelIds.includes(channel.id);
   return [
@@ -63,4 +71,20 @@ export function createSectionItems(
     },
     ...createProgrammeItems(isExpanded ? matches : remaining, 'schedule', 1),
   ];
+}
+
+export function createGuideListItems(
+  listings: readonly ChannelListing[],
+  options: SectionOptions
+): GuideListItem[] {
+  const { start, end } = options.dayRange;
+  return sortByRemainingMatch(listings, options.filter, options.now).flatMap((listing) =>
+    createSectionItems(listing, options).map((item) => {
+      // A starred channel moves. With new keys, the list does not scroll after it.
+      const key = listing.isFavourite ? `favourite:${item.key}` : item.key;
+      const isOnOtherDay =
+        item.type === 'programme' && (item.programme.start < start || item.programme.start >= end);
+      return isOnOtherDay ? { ...item, key, variant: 'otherDay' } : { ...item, key };
+    })
+  );
 }

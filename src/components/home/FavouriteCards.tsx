@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { useFavouriteChannels } from '~/data/query.favourites';
 import { useSystemValue } from '~/data/query.settings';
@@ -21,7 +21,14 @@ export function FavouriteCards(): ReactElement {
   );
 
   const [firstChannel] = channels;
-  if (!firstChannel) return <EmptyCard icon="star-outline" text={t('home.noFavourites')} />;
+  if (!firstChannel) {
+    // With the height of a favourite's card, the first star does not move the rows under the finger.
+    return (
+      <View className="min-h-36">
+        <EmptyCard icon="star-outline" text={t('home.noFavourites')} />
+      </View>
+    );
+  }
   if (channels.length === 1) return <FavouriteCard channel={firstChannel} />;
   // Unlike LegendList, FlatList stretches the cards to the height of the tallest.
   return (

@@ -18,13 +18,13 @@ import { ProgressBar } from '../common/ProgressBar';
 import { joinLabel, Touchable } from '../common/Touchable';
 import { useIsCompact } from '../common/useIsCompact';
 
-/** A `schedule` row stands under its channel and day. An `airing` row names both. */
-export type ProgrammeRowVariant = 'schedule' | 'airing';
+/** A `schedule` row stands under its channel and day. `otherDay` names the day, `airing` both. */
+export type ProgrammeRowVariant = 'schedule' | 'otherDay' | 'airing';
 
 type Props = { programme: Programme; variant: ProgrammeRowVariant };
 
-/** Wide enough for "00:00", "Tomorrow" and "10:00 pm" respectively. */
-const TIME_COLUMN_WIDTHS = { schedule: 48, airing: 64, clock12: 70 };
+/** Wide enough for "00:00", "Tomorrow" or "10:00 pm". */
+const TIME_COLUMN_WIDTHS = { schedule: 48, otherDay: 48, airing: 64, clock12: 70 };
 
 /** The screen's edges, the row's padding and its two buttons. */
 const FIXED_WIDTH = 148;
@@ -57,7 +57,9 @@ export const ProgrammeRow = memo(function ProgrammeRow({
   const isAiring = variant === 'airing';
   const title = getFullTitle(programme);
   const genre = getGenre(programme);
-  const caption = isAiring ? channelName : genre && t(`genre.${genre}`);
+  const caption = isAiring
+    ? channelName
+    : joinLabel(variant === 'otherDay' && day, genre && t(`genre.${genre}`));
   const endText = (isStacked ? '– ' : '') + formatTime(programme.end);
   const color = phase === 'ended' ? 'muted' : 'text';
   const label = joinLabel(
@@ -90,7 +92,7 @@ export const ProgrammeRow = memo(function ProgrammeRow({
           <AppText variant="label" color={color} numberOfLines={3}>
             {title}
           </AppText>
-          {(programme.mark !== null || caption !== null) && (
+          {(programme.mark !== null || caption !== '') && (
             <View className="flex-row flex-wrap items-center gap-x-1.5">
               {programme.mark && <MarkBadge mark={programme.mark} />}
               <AppText variant="caption" color="muted" className="shrink">

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProgramme } from '~/data/query.guide';
+import { useChannelName, useProgramme } from '~/data/query.guide';
 import { getFullTitle } from '~/domain/programmeText';
 
 import { AiringTimeRow } from './AiringTimeRow';
@@ -16,6 +16,7 @@ import { Sheet } from '../common/Sheet';
 export function ProgrammeSheet({ programmeId }: { programmeId: string }): ReactElement {
   const { t } = useTranslation();
   const programme = useProgramme(programmeId);
+  const channelName = useChannelName(programme?.channelId ?? '');
   if (!programme) {
     return (
       <Sheet title={t('programme.notFound')}>
@@ -25,6 +26,7 @@ export function ProgrammeSheet({ programmeId }: { programmeId: string }): ReactE
   }
   return (
     <Sheet title={getFullTitle(programme)}>
+      <AppText color="muted">{channelName}</AppText>
       <Card>
         <AiringTimeRow programme={programme} />
       </Card>

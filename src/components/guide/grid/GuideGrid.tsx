@@ -5,7 +5,7 @@ import Animated, { useSharedValue } from 'react-native-reanimated';
 import { useToday } from '~/data/query.clock';
 import { useSystemValue } from '~/data/query.settings';
 import type { ChannelListing, GuideFilter } from '~/domain/guideFilter';
-import { getDateRange } from '~/domain/time';
+import { getDateRange, listGuideDates } from '~/domain/time';
 import type { WibDate } from '~/domain/types';
 
 import { ChannelCell } from './ChannelCell';
@@ -42,9 +42,13 @@ export function GuideGrid({ date, listings, filter, onSelectDate }: Props): Reac
   const { rowHeight, rulerHeight, columnWidth } = getGridMetrics(fontScale);
   const viewportWidth = width - columnWidth;
   const dateRange = useMemo(() => getDateRange(date), [date]);
+  const nextDate = useMemo(
+    () => listGuideDates(today).find((other) => other > date),
+    [today, date]
+  );
 
-  const { scrollViewRef, scrollX, initialOffset, handleScroll, scrollToOffset, scrollToNow } =
-    useTimeScroll({ date, today, filter, listings, viewportWidth });
+  const timeScroll = useTimeScroll({ date, today, filter, listings, viewportWidth });
+  const { scrollViewRef, scrollX, initialOffset, handleScroll } = timeScroll;
   const timeWindow = useTimeWindow(scrollX, initialOffset.x, viewportWidth);
   const context = useGridContext(scrollX, fontScale, viewportWidth);
 
@@ -62,6 +66,11 @@ export function GuideGrid({ date, listings, filter, onSelectDate }: Props): Reac
     if (layout.width === 0) return;
     setWidth(layout.width);
     setHeight(layout.height);
+  }
+
+  function showDateStart(targetDate: WibDate): void {
+    timeScroll.jumpToOffset(0);
+    onSelectDate(targetDate);
   }
 
   const rows = listings
@@ -128,8 +137,9 @@ export function GuideGrid({ date, listings, filter, onSelectDate }: Props): Reac
       <JumpButtons
         context={context}
         dateRange={dateRange}
-        onJumpToNow={date === today ? scrollToNow : () => onSelectDate(today)}
-        onJump={scrollToOffset}
+        onJumpToNow={date === today ? timeScroll.scrollToNow : () => onSelectDate(today)}
+        onJump={timeScroll.scrollToOffset}
+        onJumpToNextDate={nextDate ? () => showDateStart(nextDate) : null}
       />
     </View>
   );

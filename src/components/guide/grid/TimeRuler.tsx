@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { Rect, Svg } from 'react-native-svg';
 
 import { useClockValue } from '~/data/query.clock';
@@ -36,7 +36,8 @@ export const TimeRuler = memo(function TimeRuler({
 
   const nowText = now === null ? '' : formatter.formatTime(now);
   const nowWidth = 2 * Math.round(estimateTextWidth(nowText, fontScale) / 2) + 6;
-  const nowLeft = now === null ? Infinity : getOffsetX(now, dateRange) - nowWidth / 2;
+  const nowX = getOffsetX(now ?? 0, dateRange);
+  const nowLeft = now === null ? Infinity : clamp(nowX - nowWidth / 2, 0, CANVAS_WIDTH - nowWidth);
 
   function renderTick(index: number): ReactElement | null {
     const left = index * TICK_WIDTH;
@@ -55,17 +56,19 @@ export const TimeRuler = memo(function TimeRuler({
     <Animated.View style={[{ width: CANVAS_WIDTH, height }, animatedStyle]}>
       {TICK_INDICES.map(renderTick)}
       {now !== null && (
-        <View className="absolute top-1 items-center" style={{ left: nowLeft, width: nowWidth }}>
+        <>
+          <View className="absolute top-3" style={{ left: nowX - LINE_WIDTH / 2 }}>
+            <Svg testID="now-line" width={LINE_WIDTH} height={height}>
+              <Rect width={LINE_WIDTH} height={height} fill={colors.live} />
+            </Svg>
+          </View>
           <GridText
             accessibilityLabel={t('guide.nowAt', { time: nowText })}
             role="timer"
-            style={styles.nowLabel}>
+            style={[styles.nowLabel, { left: nowLeft, width: nowWidth }]}>
             {nowText}
           </GridText>
-          <Svg testID="now-line" width={LINE_WIDTH} height={height}>
-            <Rect width={LINE_WIDTH} height={height} fill={colors.live} />
-          </Svg>
-        </View>
+        </>
       )}
     </Animated.View>
   );

@@ -101,7 +101,8 @@ export function createGridStyles(colors: Palette, fontScale: number): GridStyles
     },
     nowLabel: {
       ...createFont(FONT_FAMILIES.extrabold, 11, colors.onPrimary),
-      alignSelf: 'stretch',
+      position: 'absolute',
+      top: 4,
       textAlign: 'center',
       paddingVertical: 3,
       borderRadius: 12 * fontScale,

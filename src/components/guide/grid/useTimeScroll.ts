@@ -8,7 +8,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useApp } from '~/data/appContext';
-import { useAbsenceListener } from '~/data/query.clock';
+import { useRefocusListener } from '~/data/query.clock';
 import { getInstantAt, getOffsetX } from '~/domain/gridLayout';
 import { type ChannelListing, findHiddenMatchStart, type GuideFilter } from '~/domain/guideFilter';
 import { getDateRange, getWibDate, MINUTE_MS } from '~/domain/time';
@@ -28,6 +28,8 @@ export type TimeScroll = {
   initialOffset: { x: number; y: number };
   handleScroll: ScrollHandlerProcessed;
   scrollToOffset(offsetX: number): void;
+  /** Like `scrollToOffset`, without animation. */
+  jumpToOffset(offsetX: number): void;
   scrollToNow(): void;
 };
 
@@ -93,8 +95,8 @@ export function useTimeScroll({
 
   // The second effect overrides the first when the date becomes today.
   useLayoutEffect(() => revealMatch(), [date, filter]);
-  useLayoutEffect(() => handleDateChange(), [date, today]);
-  useAbsenceListener(REOPEN_AFTER_MS, revealNow);
+  useLayoutEffect(() => handleDateChange(), [date]);
+  useRefocusListener(REOPEN_AFTER_MS, revealNow);
 
   const scrollToOffset = (x: number): void => scrollViewRef.current?.scrollTo({ x, animated });
   return {
@@ -103,6 +105,7 @@ export function useTimeScroll({
     initialOffset,
     handleScroll,
     scrollToOffset,
+    jumpToOffset,
     scrollToNow: () => scrollToOffset(getNowScrollX(now$.peek(), viewportWidth)),
   };
 }
