@@ -62,7 +62,7 @@ export function createCalendarActions({
       notes: programme.description,
     });
     replaceLink(programme.id, {
-      ...createSnapshot(programme),
+      ...createSnapshot(guideStore.getGuide(), programme),
       calendarEventId,
       addedAt: Date.now(),
     });
@@ -80,7 +80,7 @@ export function createCalendarActions({
         await calendarGateway.moveEvent(link.calendarEventId, eventRange, { start, end });
       }
     }
-    replaceLink(link.programmeId, { ...link, ...createSnapshot(programme) });
+    replaceLink(link.programmeId, { ...link, ...createSnapshot(guideStore.getGuide(), programme) });
   }
 
   async function updateOutdatedLinks(): Promise<void> {

@@ -103,6 +103,8 @@ export function createGuideActions(
     startFetch(CHANNELS_RESOURCE);
     startFetch(today);
     if (overnightDate) startFetch(overnightDate);
+    // Today's reminders cannot wait for the week: the system may end a background run early.
+    if (fetches.size > 0) await Promise.all(fetches.values()).then(handleFetchCompletion);
 
     // Later dates take turns, so that each has a slow connection to itself and taps are answered
     // between them. After a failure the rest start together, so that timeouts do not add up.

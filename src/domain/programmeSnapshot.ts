@@ -1,17 +1,26 @@
 import { findProgramme, getChannelSchedule, type Guide } from './guide';
+import type { Schedule } from './schedule';
 import { isSameTitle } from './text';
 import { HOUR_MS } from './time';
 import type { CalendarLink, Instant, Programme, ProgrammeSnapshot, TimeRange } from './types';
 
 const MAX_SHIFT_MS = 2 * HOUR_MS;
 
-export function createSnapshot(programme: Programme): ProgrammeSnapshot {
+function listNearbyProgrammes(guide: Guide, channelId: string, start: Instant): Schedule {
+  const range = { start: start - MAX_SHIFT_MS, end: start + MAX_SHIFT_MS + 1 };
+  return getChannelSchedule(guide, channelId, range).filter((other) => other.start >= range.start);
+}
+
+export function createSnapshot(guide: Guide, programme: Programme): ProgrammeSnapshot {
   return {
     programmeId: programme.id,
     channelId: programme.channelId,
     titleSnapshot: programme.title,
     startSnapshot: programme.start,
     endSnapshot: programme.end,
+    neighbourIds: listNearbyProgrammes(guide, programme.channelId, programme.start)
+      .map(({ id }) => id)
+      .filter((id) => id !== programme.id),
   };
 }
 
@@ -35,18 +44,21 @@ type Candidate<Snapshot> = { snapshot: Snapshot; programme: Programme; shiftMs: 
 function listCandidates<Snapshot extends ProgrammeSnapshot>(
   guide: Guide,
   snapshot: Snapshot,
-  isMatch: SnapshotMatcher<Snapshot>
+  isMatch: SnapshotMatcher<Snapshot>,
+  now: Instant
 ): Candidate<Snapshot>[] {
-  const { channelId, startSnapshot } = snapshot;
-  const range = { start: startSnapshot - MAX_SHIFT_MS, end: startSnapshot + MAX_SHIFT_MS + 1 };
-  return getChannelSchedule(guide, channelId, range)
-    .filter((programme) => isMatch(snapshot, programme))
+  const { channelId, titleSnapshot, startSnapshot, neighbourIds } = snapshot;
+  // A neighbour is a separate airing. It can replace an equal title only while both are upcoming.
+  const canReplace = ({ id, title, start }: Programme): boolean =>
+    !neighbourIds.includes(id) ||
+    (start > now && startSnapshot > now && isSameTitle(title, titleSnapshot));
+  return listNearbyProgrammes(guide, channelId, startSnapshot)
+    .filter((programme) => canReplace(programme) && isMatch(snapshot, programme))
     .map((programme) => ({
       snapshot,
       programme,
       shiftMs: Math.abs(programme.start - startSnapshot),
-    }))
-    .filter((candidate) => candidate.shiftMs <= MAX_SHIFT_MS);
+    }));
 }
 
 /**
@@ -68,7 +80,7 @@ export function matchSnapshots<Snapshot extends ProgrammeSnapshot>(
   const candidates: Candidate<Snapshot>[] = [];
   for (const snapshot of snapshots.filter(({ endSnapshot }) => endSnapshot > now)) {
     const programme = findProgramme(guide, snapshot.programmeId, snapshot.startSnapshot);
-    if (!programme) candidates.push(...listCandidates(guide, snapshot, isMatch));
+    if (!programme) candidates.push(...listCandidates(guide, snapshot, isMatch, now));
     else if (isMatch(snapshot, programme)) matches.set(snapshot, programme);
   }
 

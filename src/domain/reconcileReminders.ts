@@ -10,6 +10,7 @@ import {
   MAX_REMINDER_COUNT,
   type ReminderContext,
 } from './reminders';
+import { compactText } from './text';
 import type { Follow, Instant, Programme, Reminder } from './types';
 
 export type SchedulerCall =
@@ -39,7 +40,7 @@ function updateSnapshot(
   }
   return {
     ...reminder,
-    ...createSnapshot(programme),
+    ...createSnapshot(guide, programme),
     channelNameSnapshot:
       guide.channels.get(programme.channelId)?.name ?? reminder.channelNameSnapshot,
     episodeTitleSnapshot: programme.episodeTitle,
@@ -69,15 +70,33 @@ function updateReminder(
     : reminder;
 }
 
+/** A follow's reminder stays with its airing when a source adds to the title or shortens it. */
+function isRefinedAiring(
+  reminder: Reminder,
+  programme: Programme,
+  follows: readonly Follow[]
+): boolean {
+  const follow = follows.find(({ id }) => id === reminder.followId);
+  if (!follow || !isFollowMatch(follow, programme)) return false;
+  const [title, previousTitle] = [
+    compactText(programme.title),
+    compactText(reminder.titleSnapshot),
+  ];
+  return (
+    programme.id === reminder.programmeId ||
+    title.includes(previousTitle) ||
+    previousTitle.includes(title)
+  );
+}
+
 function updateReminders(
   previousReminders: readonly Reminder[],
   follows: readonly Follow[],
   context: ReminderContext
 ): Reminder[] {
   const { guide, now } = context;
-  // A follow's reminder stays with its airing when a source refines the title.
-  const programmes = matchSnapshots(guide, previousReminders, now, ({ followId }, programme) =>
-    follows.some((follow) => follow.id === followId && isFollowMatch(follow, programme))
+  const programmes = matchSnapshots(guide, previousReminders, now, (reminder, programme) =>
+    isRefinedAiring(reminder, programme, follows)
   );
   // Launch expires a reminder from the cache, before a fetch can reveal that it was postponed.
   const postponedReminders = previousReminders

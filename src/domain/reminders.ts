@@ -79,7 +79,7 @@ export function createReminder(
   const id = createReminderId(reminders, now);
   return {
     id,
-    ...createSnapshot(programme),
+    ...createSnapshot(guide, programme),
     channelNameSnapshot: guide.channels.get(programme.channelId)?.name ?? programme.channelId,
     episodeTitleSnapshot: programme.episodeTitle,
     fireAt: getFireAt(programme.start, leadMinutes),

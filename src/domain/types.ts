@@ -42,6 +42,8 @@ export type ProgrammeSnapshot = {
   titleSnapshot: string;
   startSnapshot: Instant;
   endSnapshot: Instant;
+  /** The other programmes of the channel that were listed within two hours of this one. */
+  neighbourIds: string[];
 };
 
 export const REMINDER_STATES = ['scheduled', 'fired', 'cancelled', 'expired'] as const;

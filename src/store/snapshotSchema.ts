@@ -9,4 +9,5 @@ export const snapshotSchema = v.object({
   titleSnapshot: v.string(),
   startSnapshot: isoInstantSchema,
   endSnapshot: isoInstantSchema,
+  neighbourIds: v.array(v.string()),
 });

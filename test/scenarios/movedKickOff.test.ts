@@ -1,4 +1,4 @@
-import { advanceClockTo, jumpClockTo } from '../clock';
+import { advanceClockTo, flushTasks, jumpClockTo } from '../clock';
 import {
   killApp,
   launchApp,
@@ -7,7 +7,7 @@ import {
   refetchGuide,
   setReminder,
 } from '../launchApp';
-import { createTimes, parseWib } from '../sampleFeed';
+import { createRecord, createTimes, parseWib, TOMORROW } from '../sampleFeed';
 
 let app, scheduler, source;
 
@@ -61,6 +61,14 @@ describe('a manual reminder', () => {
     ]);
   });
 
+  test('moves before the later dates have arrived', async () => {
+    source.deferReply(TOMORROW);
+    source.updateProgramme('match', createTimes('21:00', '23:00'));
+    void app.actions.refreshGuide('all');
+    await flushTasks();
+    expect(listPendingNotifications(app)).toMatchObject([{ fireAt: parseWib('20:50') }]);
+  });
+
   test('names the teams that a refetch has corrected', async () => {
     await publishMatch({ episodeTitle: 'Persija vs Persib' });
     expect(listPendingNotifications(app)).toMatchObject([{ title: 'Liga 1: Persija vs Persib' }]);
@@ -100,4 +108,50 @@ describe("a follow's reminder", () => {
     expect(listActiveReminders(app)).toMatchObject([{ state: 'fired' }]);
     expect(scheduler.delivered).toHaveLength(1);
   });
+});
+
+describe('a programme that was already listed beside the match', () => {
+  async function publishNeighbour(title, start, end) {
+    source.programmes = [
+      ...source.programmes,
+      createRecord('other', 'indosiar', title, start, end),
+    ];
+    await refetchGuide(app);
+  }
+
+  async function removeMatch() {
+    source.removeProgramme('match');
+    await refetchGuide(app);
+  }
+
+  test('does not take the reminder of a match that the feed drops once it has started', async () => {
+    await publishNeighbour('Liga 1', '22:45', '23:45');
+    await setReminder(app, 'match');
+    await advanceClockTo(app.services, '20:50');
+    await removeMatch();
+    expect(listPendingNotifications(app)).toEqual([]);
+  });
+
+  test('is not announced as an early start of a removed match', async () => {
+    await publishNeighbour('Liga 1', '20:00', '20:45');
+    await setReminder(app, 'match');
+    await removeMatch();
+    expect(scheduler.delivered).toEqual([]);
+    expect(listActiveReminders(app)).toMatchObject([{ isScheduleChanged: true }]);
+  });
+
+  test("does not take the cancellation of a follow's match that moves", async () => {
+    await publishNeighbour('Jelang Liga 1 Persija', '20:30', '20:45');
+    await app.actions.addFollow({ kind: 'query', text: 'persija' });
+    await app.actions.cancelReminder('match');
+    await publishMatch({ id: 'match-2', ...createTimes('21:15', '23:15') });
+    expect(listActiveReminders(app)).toEqual([]);
+  });
+});
+
+test("a follow's cancelled airing does not cancel an unrelated title that replaces it", async () => {
+  await app.actions.addFollow({ kind: 'query', text: 'persija' });
+  await app.actions.cancelReminder('match');
+  await publishMatch({ id: 'cup', title: 'Piala Presiden (L)' });
+  expect(listActiveReminders(app)).toMatchObject([{ programmeId: 'cup' }]);
 });
