@@ -13,3 +13,7 @@ test.each([
     expect(first.escapedText + second.escapedText).toBe(expected);
   }
 });
+
+test('a name that XML does not define is text', () => {
+  expect(escapeAmpersands('Pop; R&B; dangdut').escapedText).toBe('Pop; R&amp;B; dangdut');
+});

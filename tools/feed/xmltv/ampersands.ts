@@ -4,8 +4,8 @@ type EscapeResult = {
   remainder: string;
 };
 
-/** A CDATA section, a comment or an entity reference. An `&` is valid in each. */
-const COMPLETE_TOKEN = /<!\[CDATA\[.*?\]\]>|<!--.*?-->|&#?\w{1,32};/;
+/** A CDATA section, a comment or a reference that XML defines. An `&` is valid in each. */
+const COMPLETE_TOKEN = /<!\[CDATA\[.*?\]\]>|<!--.*?-->|&(?:#\w{1,32}|amp|lt|gt|quot|apos);/;
 const INCOMPLETE_TOKEN = /(?:<!\[CDATA\[.*|<!--.*|<(?:![-[A-Z]{0,6})?|&#?\w{0,32})$/;
 const TOKEN = new RegExp(`${COMPLETE_TOKEN.source}|(${INCOMPLETE_TOKEN.source})|&`, 'gs');
 

@@ -72,7 +72,6 @@ test.each([
   ['invalid start "19:00"', '<title>A</title>', { start: '19:00' }],
   ['invalid stop "20270230"', '<title>A</title>', { stop: '20270230' }],
   ['stop "20270106" is before start', '<title>A</title>', { stop: '20270106' }],
-  ['undefined entity', '<title>A&nbsp;B</title>', {}],
   ['malformed character entity', '<title>A&#0;</title>', {}],
   ['disallowed character', '<title>A\u0003</title>', {}],
 ])('reports %s', async (expected, children, attributes) => {

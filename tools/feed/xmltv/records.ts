@@ -27,11 +27,7 @@ const RECORD_DEPTH = 2;
 const FIELD_DEPTH = 3;
 
 /** The saxes errors that leave the element structure intact. */
-const RECOVERABLE_ERRORS = [
-  'undefined entity',
-  'malformed character entity',
-  'disallowed character',
-];
+const RECOVERABLE_ERRORS = ['malformed character entity', 'disallowed character'];
 
 function createRecordParser(path: string, onRecord: (record: XmltvRecord) => void): RecordParser {
   const parser = new SaxesParser();
