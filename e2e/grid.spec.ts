@@ -127,3 +127,12 @@ test('offline in landscape with text at 200%, a whole row is visible', async ({
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(getControl(page, 'ANTV')).toBeInViewport({ ratio: 1 });
 });
+
+test('a channel without listings does not let the grid scroll past midnight', async ({ page }) => {
+  await openGrid(page);
+  await expect(page.getByText('Schedule not available yet')).toBeAttached();
+  await expect(page.getByTestId('grid-horizontal-scroll')).toHaveJSProperty(
+    'scrollWidth',
+    24 * HOUR_WIDTH
+  );
+});

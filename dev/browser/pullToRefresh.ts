@@ -5,6 +5,8 @@ export function subscribeToPull(refresh: () => void): void {
   let startY = 0;
   addEventListener('pointerdown', (event) => (startY = event.clientY));
   addEventListener('pointerup', (event) => {
-    if (event.clientY - startY >= MIN_PULL_DISTANCE) refresh();
+    if (event.clientY - startY < MIN_PULL_DISTANCE) return;
+    getSelection()?.removeAllRanges();
+    refresh();
   });
 }

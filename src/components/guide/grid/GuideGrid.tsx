@@ -107,7 +107,7 @@ export function GuideGrid({ date, listings, filter, onSelectDate }: Props): Reac
           // Android's stretch effect would need a layer as tall as all the rows.
           overScrollMode="never">
           <LeftEdgeContext value={timeWindow.leftEdge}>
-            <View style={{ width: CANVAS_WIDTH }}>
+            <View style={{ width: CANVAS_WIDTH, overflow: 'hidden' }}>
               {rows.map(({ channel, schedule, top }) => (
                 <GridRow
                   key={channel.id}
