@@ -28,7 +28,7 @@ function renderItem({ item }: { item: Item }): ReactElement {
     case 'reminder':
       return (
         <CardRow position={item.position}>
-          <ReminderRow {...item.reminder} />
+          <ReminderRow reminder={item.reminder} />
         </CardRow>
       );
     case 'disclosure':

@@ -25,8 +25,14 @@ function renderCancelBackground(): ReactElement {
   );
 }
 
-/** The props are the reminder's fields, because each reconciliation replaces its object. */
-export const ReminderRow = memo(function ReminderRow(reminder: Reminder): ReactElement {
+type Props = { reminder: Reminder };
+
+/** Each reconciliation replaces every reminder object, so a row compares content. */
+function hasSameContent(previous: Props, next: Props): boolean {
+  return JSON.stringify(previous.reminder) === JSON.stringify(next.reminder);
+}
+
+export const ReminderRow = memo(function ReminderRow({ reminder }: Props): ReactElement {
   const { t } = useTranslation();
   const app = useApp();
   const programme = getSnapshotProgramme(reminder);
@@ -74,4 +80,4 @@ export const ReminderRow = memo(function ReminderRow(reminder: Reminder): ReactE
       </View>
     </Swipeable>
   );
-});
+}, hasSameContent);
