@@ -1,9 +1,5 @@
-import {
-  createSnapshot,
-  findCalendarLink,
-  getSnapshotRange,
-  matchSnapshots,
-} from '~/domain/programmeSnapshot';
+import { matchSnapshots } from '~/domain/matchSnapshots';
+import { createSnapshot, findCalendarLink, getSnapshotRange } from '~/domain/programmeSnapshot';
 import { getFullTitle } from '~/domain/programmeText';
 import { isSameRange } from '~/domain/time';
 import type { CalendarLink, Programme } from '~/domain/types';
@@ -37,16 +33,17 @@ export function createCalendarActions({
     return status === 'granted';
   }
 
-  function replaceLink(programmeId: string, nextLink: CalendarLink | null): void {
-    const otherLinks = calendarLinks$.peek().filter((link) => link.programmeId !== programmeId);
-    calendarLinks$.set(nextLink ? [...otherLinks, nextLink] : otherLinks);
+  function replaceLink({ calendarEventId }: CalendarLink, nextLink: CalendarLink | null): void {
+    calendarLinks$.set((links) =>
+      links.flatMap((link) => (link.calendarEventId === calendarEventId ? (nextLink ?? []) : link))
+    );
   }
 
   async function createEvent(programme: Programme, location: string): Promise<AddToCalendarResult> {
     if (!(await ensurePermission())) return 'denied';
 
     // During a refresh, a link can still hold the previous id of `programme`.
-    await updateOutdatedLinks();
+    await updateLinks();
     const link = findCalendarLink(calendarLinks$.peek(), programme);
     if (
       link &&
@@ -61,11 +58,11 @@ export function createCalendarActions({
       end: programme.end,
       notes: programme.description,
     });
-    replaceLink(programme.id, {
-      ...createSnapshot(guideStore.getGuide(), programme),
-      calendarEventId,
-      addedAt: Date.now(),
-    });
+    const snapshot = createSnapshot(guideStore.getGuide(), programme);
+    calendarLinks$.set((links) => [
+      ...links.filter(({ programmeId }) => programmeId !== programme.id),
+      { ...snapshot, calendarEventId, addedAt: Date.now() },
+    ]);
     return 'added';
   }
 
@@ -73,29 +70,21 @@ export function createCalendarActions({
     const linkedRange = getSnapshotRange(link);
     const { start, end } = programme;
     if (!isSameRange(linkedRange, programme)) {
+      if ((await calendarGateway.getPermissionStatus()) !== 'granted') return;
       const eventRange = await calendarGateway.findEventRange(link.calendarEventId, linkedRange);
-      if (!eventRange) return replaceLink(link.programmeId, null);
+      if (!eventRange) return replaceLink(link, null);
       const wasEditedByViewer = !isSameRange(eventRange, linkedRange);
       if (!wasEditedByViewer) {
         await calendarGateway.moveEvent(link.calendarEventId, eventRange, { start, end });
       }
     }
-    replaceLink(link.programmeId, { ...link, ...createSnapshot(guideStore.getGuide(), programme) });
+    replaceLink(link, { ...link, ...createSnapshot(guideStore.getGuide(), programme) });
   }
 
-  async function updateOutdatedLinks(): Promise<void> {
-    const matches = matchSnapshots(guideStore.getGuide(), calendarLinks$.peek(), Date.now());
-    const outdatedMatches = [...matches].filter(
-      ([link, programme]) =>
-        link.programmeId !== programme.id || !isSameRange(getSnapshotRange(link), programme)
-    );
+  async function updateLinks(): Promise<void> {
+    const matches = matchSnapshots(calendarLinks$.peek(), guideStore.getMatchContext(Date.now()));
     // A link whose update fails stays outdated, so the next synchronization repeats it.
-    await Promise.allSettled(
-      outdatedMatches.map(async ([link, programme]) => {
-        if ((await calendarGateway.getPermissionStatus()) === 'granted')
-          await updateLink(link, programme);
-      })
-    );
+    await Promise.allSettled([...matches].map(([link, programme]) => updateLink(link, programme)));
   }
 
   return {
@@ -103,6 +92,6 @@ export function createCalendarActions({
       shareRequest(programme.id, () =>
         enqueueTask(() => createEvent(programme, channelName)).catch(() => 'failed')
       ),
-    syncCalendarLinks: () => enqueueTask(updateOutdatedLinks),
+    syncCalendarLinks: () => enqueueTask(updateLinks),
   };
 }

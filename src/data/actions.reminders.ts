@@ -101,10 +101,13 @@ export function createReminderActions(
         );
         return;
       }
-      await runTransaction(async ({ reminders, commitReminders }) => {
+      await runTransaction(async ({ reminders, context, commitReminders }) => {
         const reminder = reminders.find(isOwner);
         if (reminder?.state !== 'scheduled') return;
-        await commitReminders(setReminderState(reminders, [reminder.id], 'fired'));
+        // An alarm that a failed call did not replace still fires at the previous `fireAt`.
+        const isOutdatedAlarm = reminder.needsScheduling && reminder.fireAt > context.now;
+        const state = isOutdatedAlarm ? 'scheduled' : 'fired';
+        await commitReminders(setReminderState(reminders, [reminder.id], state));
       });
     },
   };

@@ -50,9 +50,8 @@ export function createReminderSync({
               createNotificationRequest(call.reminder, localization, now)
             ));
       } catch (error) {
-        // Any other failed call leaves an orphan, which cancelOrphanNotifications finds.
-        if (call.type === 'schedule' && isActive(call.reminder))
-          errors.set(call.reminder.id, error);
+        // A failed cancellation leaves an orphan, which cancelOrphanNotifications finds.
+        if (call.type === 'schedule') errors.set(call.reminder.id, error);
       }
     }
     return errors;
@@ -88,9 +87,8 @@ export function createReminderSync({
   const runTransaction: ReminderSync['runTransaction'] = (task) =>
     enqueueTask(() => {
       const context = {
-        guide: guideStore.getGuide(),
+        ...guideStore.getMatchContext(Date.now()),
         leadMinutes: settings$.leadMinutes.peek(),
-        now: Date.now(),
       };
       return task({
         reminders: reminders$.peek(),

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, getDateStart, getWibDate, HOUR_MS } from './time';
+import { addDays, DAY_MS, getDateStart, getWibDate, HOUR_MS, listGuideDates } from './time';
 import type { FeedVersion, Instant, WibDate } from './types';
 
 const MAX_AGE_MS = 6 * HOUR_MS;
@@ -27,6 +27,18 @@ export function isFetchDue(
   const ageMs = now - record.fetchedAt;
   // A negative age means that the device clock was set backwards.
   return ageMs > MAX_AGE_MS || ageMs < 0;
+}
+
+/** Today is refreshed first, so a date with no fetch record or with older data is behind it. */
+export function isPartlyRefreshed(
+  records: Partial<Record<WibDate, FetchRecord>>,
+  now: Instant
+): boolean {
+  const today = getWibDate(now);
+  const todaySuccessAt = records[today]?.lastSuccessAt ?? 0;
+  return listGuideDates(today)
+    .map((date) => records[date])
+    .some((record) => !record || (record.lastSuccessAt ?? Infinity) < todaySuccessAt);
 }
 
 /** Returns yesterday's date before 06:00 WIB, while its programmes may still be running. */

@@ -1,5 +1,6 @@
 import { removeDuplicateIds } from './collections';
 import { listFollowAirings } from './follows';
+import { isSameAiring } from './programmeSnapshot';
 import {
   createReminder,
   findActiveReminder,
@@ -18,6 +19,17 @@ const MAX_FOLLOW_REMINDER_COUNT = 40;
 
 type Airing = Programme & { followId: string };
 
+/** True when the programme of `reminder` has moved and has another reminder at its new time. */
+function isSuperseded(reminder: Reminder, reminders: readonly Reminder[]): boolean {
+  const programme = getSnapshotProgramme(reminder);
+  return (
+    reminder.isScheduleChanged &&
+    reminders.some(
+      (other) => isActive(other) && !other.isScheduleChanged && isSameAiring(other, programme)
+    )
+  );
+}
+
 /**
  * Returns the next airings of `follow` that the viewer has not cancelled. The follow's reminders
  * in `unmatchedReminders` are included, so that a cleared cache or a changed schedule loses none.
@@ -27,18 +39,26 @@ function selectAirings(
   follow: Follow,
   reminders: readonly Reminder[],
   unmatchedReminders: readonly Reminder[],
-  { guide, now }: ReminderContext
+  { guide, now, isPartlyRefreshed }: ReminderContext
 ): Airing[] {
   const statesByProgrammeId = new Map(
     reminders.map(({ programmeId, state }) => [programmeId, state])
   );
-  const ownReminders = unmatchedReminders.filter(({ followId }) => followId === follow.id);
+  // A partly refreshed guide can list a cancelled airing a second time, under its new id.
+  const isCancelled = (airing: Programme): boolean =>
+    statesByProgrammeId.has(airing.id)
+      ? statesByProgrammeId.get(airing.id) === 'cancelled'
+      : isPartlyRefreshed &&
+        reminders.some((other) => other.state === 'cancelled' && isSameAiring(other, airing));
+  const ownReminders = unmatchedReminders.filter(
+    (reminder) => reminder.followId === follow.id && !isSuperseded(reminder, reminders)
+  );
   const uncachedAirings = ownReminders
     .filter(({ isScheduleChanged }) => !isScheduleChanged)
     .map(getSnapshotProgramme);
 
   const nextAirings = [...listFollowAirings(guide, follow, reminders, now), ...uncachedAirings]
-    .filter(({ id }) => statesByProgrammeId.get(id) !== 'cancelled')
+    .filter((airing) => !isCancelled(airing))
     .sort(compareByStart)
     .filter(
       ({ id }, index) => index < AIRINGS_PER_FOLLOW || statesByProgrammeId.get(id) === 'fired'

@@ -1,14 +1,21 @@
-import { findProgramme, getChannelSchedule, type Guide } from './guide';
+import { getChannelSchedule, type Guide } from './guide';
 import type { Schedule } from './schedule';
 import { isSameTitle } from './text';
-import { HOUR_MS } from './time';
+import { HOUR_MS, isOverlapping } from './time';
 import type { CalendarLink, Instant, Programme, ProgrammeSnapshot, TimeRange } from './types';
 
-const MAX_SHIFT_MS = 2 * HOUR_MS;
+/** The largest shift of a start after which a programme with a new id counts as moved. */
+export const MAX_SHIFT_MS = 2 * HOUR_MS;
 
-function listNearbyProgrammes(guide: Guide, channelId: string, start: Instant): Schedule {
+/** Returns the channel's programmes that start within `MAX_SHIFT_MS` of `start`. */
+export function listNearbyProgrammes(guide: Guide, channelId: string, start: Instant): Schedule {
   const range = { start: start - MAX_SHIFT_MS, end: start + MAX_SHIFT_MS + 1 };
   return getChannelSchedule(guide, channelId, range).filter((other) => other.start >= range.start);
+}
+
+/** The key omits the id, because a feed can regenerate every id. */
+export function getNeighbourKey({ start, episodeTitle }: Programme): string {
+  return `${start}:${episodeTitle ?? ''}`;
 }
 
 export function createSnapshot(guide: Guide, programme: Programme): ProgrammeSnapshot {
@@ -16,16 +23,27 @@ export function createSnapshot(guide: Guide, programme: Programme): ProgrammeSna
     programmeId: programme.id,
     channelId: programme.channelId,
     titleSnapshot: programme.title,
+    episodeTitleSnapshot: programme.episodeTitle,
     startSnapshot: programme.start,
     endSnapshot: programme.end,
-    neighbourIds: listNearbyProgrammes(guide, programme.channelId, programme.start)
-      .map(({ id }) => id)
-      .filter((id) => id !== programme.id),
+    neighbourKeys: listNearbyProgrammes(guide, programme.channelId, programme.start)
+      .filter((other) => !isOverlapping(other, programme))
+      .filter((other) => isSameTitle(other.title, programme.title))
+      .map(getNeighbourKey),
   };
 }
 
 export function getSnapshotRange(snapshot: ProgrammeSnapshot): TimeRange {
   return { start: snapshot.startSnapshot, end: snapshot.endSnapshot };
+}
+
+/** A channel cannot air one title twice at a time. */
+export function isSameAiring(snapshot: ProgrammeSnapshot, programme: Programme): boolean {
+  return (
+    snapshot.channelId === programme.channelId &&
+    isOverlapping(getSnapshotRange(snapshot), programme) &&
+    isSameTitle(snapshot.titleSnapshot, programme.title)
+  );
 }
 
 /** A link does not apply to a programme that has taken over its id under another title. */
@@ -36,60 +54,4 @@ export function findCalendarLink(
   return links.find(
     (link) => link.programmeId === programme.id && isSameTitle(link.titleSnapshot, programme.title)
   );
-}
-
-type SnapshotMatcher<Snapshot> = (snapshot: Snapshot, programme: Programme) => boolean;
-type Candidate<Snapshot> = { snapshot: Snapshot; programme: Programme; shiftMs: number };
-
-function listCandidates<Snapshot extends ProgrammeSnapshot>(
-  guide: Guide,
-  snapshot: Snapshot,
-  isMatch: SnapshotMatcher<Snapshot>,
-  now: Instant
-): Candidate<Snapshot>[] {
-  const { channelId, titleSnapshot, startSnapshot, neighbourIds } = snapshot;
-  // A neighbour is a separate airing. It can replace an equal title only while both are upcoming.
-  const canReplace = ({ id, title, start }: Programme): boolean =>
-    !neighbourIds.includes(id) ||
-    (start > now && startSnapshot > now && isSameTitle(title, titleSnapshot));
-  return listNearbyProgrammes(guide, channelId, startSnapshot)
-    .filter((programme) => canReplace(programme) && isMatch(snapshot, programme))
-    .map((programme) => ({
-      snapshot,
-      programme,
-      shiftMs: Math.abs(programme.start - startSnapshot),
-    }));
-}
-
-/**
- * Pairs each snapshot that has not ended with its cached programme. An id counts only while its
- * title agrees. Snapshots whose ids are absent share out the unclaimed programmes of their channel
- * and title within `MAX_SHIFT_MS`, the smallest shift first.
- */
-export function matchSnapshots<Snapshot extends ProgrammeSnapshot>(
-  guide: Guide,
-  snapshots: readonly Snapshot[],
-  now: Instant,
-  acceptsOtherTitle?: SnapshotMatcher<Snapshot>
-): Map<Snapshot, Programme> {
-  const isMatch: SnapshotMatcher<Snapshot> = (snapshot, programme) =>
-    isSameTitle(programme.title, snapshot.titleSnapshot) ||
-    Boolean(acceptsOtherTitle?.(snapshot, programme));
-
-  const matches = new Map<Snapshot, Programme>();
-  const candidates: Candidate<Snapshot>[] = [];
-  for (const snapshot of snapshots.filter(({ endSnapshot }) => endSnapshot > now)) {
-    const programme = findProgramme(guide, snapshot.programmeId, snapshot.startSnapshot);
-    if (!programme) candidates.push(...listCandidates(guide, snapshot, isMatch, now));
-    else if (isMatch(snapshot, programme)) matches.set(snapshot, programme);
-  }
-
-  const claimedIds = new Set(snapshots.map((snapshot) => snapshot.programmeId));
-  candidates.sort((first, second) => first.shiftMs - second.shiftMs);
-  for (const { snapshot, programme } of candidates) {
-    if (matches.has(snapshot) || claimedIds.has(programme.id)) continue;
-    matches.set(snapshot, programme);
-    claimedIds.add(programme.id);
-  }
-  return matches;
 }

@@ -2,7 +2,8 @@ import { getPruneCutoff } from './cachePolicy';
 import { applyFollows } from './followReminders';
 import { isFollowMatch } from './follows';
 import { findDay } from './guide';
-import { createSnapshot, matchSnapshots } from './programmeSnapshot';
+import { matchSnapshots } from './matchSnapshots';
+import { createSnapshot, getSnapshotRange } from './programmeSnapshot';
 import {
   getFireAt,
   isActive,
@@ -10,7 +11,8 @@ import {
   MAX_REMINDER_COUNT,
   type ReminderContext,
 } from './reminders';
-import { compactText } from './text';
+import { isTitleVariant } from './textMatch';
+import { isOverlapping } from './time';
 import type { Follow, Instant, Programme, Reminder } from './types';
 
 export type SchedulerCall =
@@ -32,9 +34,9 @@ function updateSnapshot(
   programme: Programme | undefined,
   { guide, now }: ReminderContext
 ): Reminder {
-  // An ended snapshot is not looked up, so the absence of `programme` is no schedule change.
-  if (reminder.endSnapshot <= now) return reminder;
   if (!programme) {
+    // The absence of a programme that has ended is no schedule change.
+    if (reminder.endSnapshot <= now) return reminder;
     const isDateCached = findDay(guide, reminder.startSnapshot) !== undefined;
     return { ...reminder, isScheduleChanged: isDateCached };
   }
@@ -43,7 +45,6 @@ function updateSnapshot(
     ...createSnapshot(guide, programme),
     channelNameSnapshot:
       guide.channels.get(programme.channelId)?.name ?? reminder.channelNameSnapshot,
-    episodeTitleSnapshot: programme.episodeTitle,
     isScheduleChanged: false,
     wasMarkedLive: reminder.wasMarkedLive || programme.mark === 'live',
   };
@@ -54,7 +55,9 @@ function updateReminder(
   programme: Programme | undefined,
   context: ReminderContext
 ): Reminder {
-  if (previous.state === 'expired') return previous;
+  if (previous.state === 'expired') {
+    return { ...previous, programmeId: programme?.id ?? previous.programmeId };
+  }
   const reminder = updateSnapshot(markFiredWhenDue(previous, context.now), programme, context);
   if (reminder.state === 'cancelled') return reminder;
   if (reminder.startSnapshot <= context.now) {
@@ -77,16 +80,12 @@ function isRefinedAiring(
   follows: readonly Follow[]
 ): boolean {
   const follow = follows.find(({ id }) => id === reminder.followId);
-  if (!follow || !isFollowMatch(follow, programme)) return false;
-  const [title, previousTitle] = [
-    compactText(programme.title),
-    compactText(reminder.titleSnapshot),
-  ];
-  return (
+  if (!follow) return false;
+  const isRefinement =
     programme.id === reminder.programmeId ||
-    title.includes(previousTitle) ||
-    previousTitle.includes(title)
-  );
+    (isOverlapping(programme, getSnapshotRange(reminder)) &&
+      isTitleVariant(programme.title, reminder.titleSnapshot));
+  return isRefinement && isFollowMatch(follow, programme);
 }
 
 function updateReminders(
@@ -94,10 +93,11 @@ function updateReminders(
   follows: readonly Follow[],
   context: ReminderContext
 ): Reminder[] {
-  const { guide, now } = context;
-  const programmes = matchSnapshots(guide, previousReminders, now, (reminder, programme) =>
-    isRefinedAiring(reminder, programme, follows)
-  );
+  const { now } = context;
+  const programmes = matchSnapshots(previousReminders, context, {
+    acceptsOtherTitle: (reminder, programme) => isRefinedAiring(reminder, programme, follows),
+    isLowPriority: (reminder) => !isActive(reminder),
+  });
   // Launch expires a reminder from the cache, before a fetch can reveal that it was postponed.
   const postponedReminders = previousReminders
     .filter(

@@ -1,12 +1,12 @@
-import type { Guide } from './guide';
-import { createSnapshot, getSnapshotRange, matchSnapshots } from './programmeSnapshot';
+import { type MatchContext, matchSnapshots } from './matchSnapshots';
+import { createSnapshot, getSnapshotRange } from './programmeSnapshot';
 import { isOverlapping, MINUTE_MS } from './time';
 import type { Instant, Programme, Reminder } from './types';
 
 /** iOS keeps only 64 pending notifications for an app. */
 export const MAX_REMINDER_COUNT = 60;
 
-export type ReminderContext = { guide: Guide; leadMinutes: number; now: Instant };
+export type ReminderContext = MatchContext & { leadMinutes: number };
 
 /** An active reminder is listed on Home and has its bell on. */
 export function isActive(reminder: Reminder): boolean {
@@ -35,9 +35,9 @@ export function findActiveReminder(
 /** Gives each reminder the id under which the guide now lists its programme. */
 export function updateProgrammeIds(
   reminders: readonly Reminder[],
-  { guide, now }: ReminderContext
+  context: ReminderContext
 ): Reminder[] {
-  const programmes = matchSnapshots(guide, reminders, now);
+  const programmes = matchSnapshots(reminders, context);
   return reminders.map((reminder) => ({
     ...reminder,
     programmeId: programmes.get(reminder)?.id ?? reminder.programmeId,
@@ -81,7 +81,6 @@ export function createReminder(
     id,
     ...createSnapshot(guide, programme),
     channelNameSnapshot: guide.channels.get(programme.channelId)?.name ?? programme.channelId,
-    episodeTitleSnapshot: programme.episodeTitle,
     fireAt: getFireAt(programme.start, leadMinutes),
     notificationId: `reminder-${id}`,
     state: 'scheduled',

@@ -62,3 +62,10 @@ export function createTitleMatcher(title: string): TextMatcher {
   const prefix = `${compact}|`;
   return (text) => text.compact === compact || text.compact.startsWith(prefix);
 }
+
+/** True when one title has all the words of the other, as after a source has added to it. */
+export function isTitleVariant(first: string, second: string): boolean {
+  const hasWordsOf = (title: string, otherTitle: string): boolean =>
+    createWholeWordMatcher(otherTitle)(createSearchableText(title, null));
+  return hasWordsOf(first, second) || hasWordsOf(second, first);
+}

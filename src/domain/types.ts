@@ -40,10 +40,11 @@ export type ProgrammeSnapshot = {
   programmeId: string;
   channelId: string;
   titleSnapshot: string;
+  episodeTitleSnapshot: string | null;
   startSnapshot: Instant;
   endSnapshot: Instant;
-  /** The other programmes of the channel that were listed within two hours of this one. */
-  neighbourIds: string[];
+  /** The channel's other airings of the title that were listed within two hours of this one. */
+  neighbourKeys: string[];
 };
 
 export const REMINDER_STATES = ['scheduled', 'fired', 'cancelled', 'expired'] as const;
@@ -51,7 +52,6 @@ export const REMINDER_STATES = ['scheduled', 'fired', 'cancelled', 'expired'] as
 export type Reminder = ProgrammeSnapshot & {
   id: string;
   channelNameSnapshot: string;
-  episodeTitleSnapshot: string | null;
   fireAt: Instant;
   notificationId: string;
   state: (typeof REMINDER_STATES)[number];

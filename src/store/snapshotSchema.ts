@@ -7,7 +7,8 @@ export const snapshotSchema = v.object({
   programmeId: v.string(),
   channelId: v.string(),
   titleSnapshot: v.string(),
+  episodeTitleSnapshot: v.nullable(v.string()),
   startSnapshot: isoInstantSchema,
   endSnapshot: isoInstantSchema,
-  neighbourIds: v.array(v.string()),
+  neighbourKeys: v.array(v.string()),
 });

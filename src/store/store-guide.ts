@@ -7,9 +7,10 @@ import {
   ObservableHint,
 } from '@legendapp/state';
 
-import type { FetchRecord } from '~/domain/cachePolicy';
+import { type FetchRecord, isPartlyRefreshed } from '~/domain/cachePolicy';
 import { sortChannels } from '~/domain/channels';
 import type { Guide, GuideDay } from '~/domain/guide';
+import type { MatchContext } from '~/domain/matchSnapshots';
 import { groupIntoSchedules, type Schedule } from '~/domain/schedule';
 import { getDateRange } from '~/domain/time';
 import type { Channel, Instant, Programme, WibDate } from '~/domain/types';
@@ -28,6 +29,7 @@ const EMPTY_RECORD: FetchRecord = {
 export type GuideStore = {
   /** Inside a selector, the call subscribes to the guide. */
   getGuide(): Guide;
+  getMatchContext(now: Instant): MatchContext;
   fetchRecords$: Observable<Partial<Record<Resource, FetchRecord>>>;
   /** Fires after a corrupt date has been removed. */
   corruption$: ObservableEvent;
@@ -141,6 +143,11 @@ export function createGuideStore(cache: GuideCache): GuideStore {
 
   return {
     getGuide: () => guide$.get(),
+    getMatchContext: (now) => ({
+      guide: guide$.peek(),
+      now,
+      isPartlyRefreshed: isPartlyRefreshed(fetchRecords$.peek(), now),
+    }),
     fetchRecords$,
     corruption$,
     updateFetchRecord,

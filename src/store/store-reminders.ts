@@ -11,7 +11,6 @@ const reminderSchema = v.object({
   id: v.string(),
   ...snapshotSchema.entries,
   channelNameSnapshot: v.string(),
-  episodeTitleSnapshot: v.nullable(v.string()),
   fireAt: isoInstantSchema,
   notificationId: v.string(),
   state: v.picklist(REMINDER_STATES),

@@ -38,6 +38,27 @@ describe('a manual reminder', () => {
     }
   );
 
+  test('returns when the postponement is fetched after the listed end', async () => {
+    await advanceClockTo(app.services, '22:50');
+    await publishMatch(createTimes('23:15', '23:59'));
+    expect(listPendingNotifications(app)).toMatchObject([{ fireAt: parseWib('23:05') }]);
+  });
+
+  test('is rescheduled when the alarm that a failed call left in place fires', async () => {
+    scheduler.permission.status = 'denied';
+    await publishMatch(createTimes('21:45', '23:45'));
+    scheduler.permission.status = 'granted';
+    jumpClockTo(app.services, '20:35');
+    await flushTasks();
+    expect(listPendingNotifications(app)).toMatchObject([{ fireAt: parseWib('21:35') }]);
+  });
+
+  test('repeats a failed notification of an early start', async () => {
+    scheduler.scheduleNotification.mockRejectedValueOnce(new Error('Alarm service unavailable'));
+    await publishMatch(createTimes('20:00', '22:00'));
+    expect(scheduler.delivered).toMatchObject([{ body: expect.stringContaining('On now') }]);
+  });
+
   test('that has expired does not notify again when the clock goes back a minute', async () => {
     await advanceClockTo(app.services, '20:45');
     jumpClockTo(app.services, '20:44');
@@ -85,11 +106,14 @@ describe("a follow's reminder", () => {
     expect(listPendingNotifications(app)).toMatchObject([{ fireAt: parseWib('20:20') }]);
   });
 
-  test('stays cancelled when the title is refined', async () => {
-    await app.actions.cancelReminder('match');
-    await publishMatch({ id: 'match-2', title: REFINED_TITLE });
-    expect(listActiveReminders(app)).toEqual([]);
-  });
+  test.each([REFINED_TITLE, 'Liga BRI 1 (L)'])(
+    'stays cancelled under the title "%s"',
+    async (title) => {
+      await app.actions.cancelReminder('match');
+      await publishMatch({ id: 'match-2', title });
+      expect(listActiveReminders(app)).toEqual([]);
+    }
+  );
 
   test.each([
     ['Liga 1', 1],

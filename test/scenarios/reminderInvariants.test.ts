@@ -163,9 +163,8 @@ function expectNoRepeatedDelivery(reminders) {
 function expectFixedPoint() {
   const { reminders$, follows$, settings$, guideStore } = app.stores;
   const context = {
-    guide: guideStore.getGuide(),
+    ...guideStore.getMatchContext(Date.now()),
     leadMinutes: settings$.leadMinutes.peek(),
-    now: Date.now(),
   };
   const reminders = reminders$.peek();
   expect(reconcileReminders(reminders, follows$.peek(), context)).toEqual({ reminders, calls: [] });
