@@ -32,6 +32,10 @@ test.each([
   ['Konser Piala Dunia', 'entertainment'],
   ['Sinema: Demi Timnas', 'film'],
   ['Shaolin Soccer', null],
+  ['AFC Futsal Asian Cup', 'sport'],
+  ['EHF Euro: FRA vs ESP', 'sport'],
+  ['Asian Games Football', 'football'],
+  ['Barcelona Open: Alcaraz vs Ruud', 'sport'],
 ])('the misleading title "%s" is %s', (title, expected) => {
   expect(classifyGenre({ title })).toBe(expected);
 });
@@ -43,6 +47,15 @@ test('a term matches whole words only', () => {
 test('an anchored term matches only at the start', () => {
   expect(classifyGenre({ title: 'Kabar Siang' })).toBe('news');
   expect(classifyGenre({ title: 'Tanpa Kabar Darimu' })).toBeNull();
+});
+
+test.each([
+  ['Liverpool v Brentford', 'football'],
+  ['Euro: CRO vs. WAL', 'football'],
+  ['Cinta di Barcelona', null],
+  ['Godzilla vs Kong', null],
+])('a club or shared competition name counts only in a fixture: "%s" is %s', (title, expected) => {
+  expect(classifyGenre({ title })).toBe(expected);
 });
 
 test('case, accents and punctuation are ignored', () => {

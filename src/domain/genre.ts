@@ -13,13 +13,18 @@ const NO_RULE_INDEX = GENRE_RULES.length;
 
 const TITLE_TRIE = buildTrie(['title', 'titleOrEpisode']);
 const EPISODE_TITLE_TRIE = buildTrie(['titleOrEpisode']);
+const FIXTURE_TRIE = buildTrie(['fixture']);
 const CATEGORY_TRIE = buildTrie(['category']);
+
+const VERSUS_PATTERN = / (?:vs?|lwn)\.? /i;
 
 /** Returns the genre of the first rule in `GENRE_RULES` that matches, or null if none does. */
 export function classifyGenre({ title, episodeTitle, category }: GenreInput): Genre | null {
+  const fullTitle = `${title} ${episodeTitle ?? ''}`;
   const ruleIndex = Math.min(
     findRuleIndex(TITLE_TRIE, parseBroadcastMark(title).title),
     findRuleIndex(EPISODE_TITLE_TRIE, episodeTitle),
+    findRuleIndex(FIXTURE_TRIE, VERSUS_PATTERN.test(fullTitle) ? fullTitle : null),
     findRuleIndex(CATEGORY_TRIE, category)
   );
   return GENRE_RULES[ruleIndex]?.genre ?? null;

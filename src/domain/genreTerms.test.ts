@@ -15,3 +15,12 @@ test.each<[TermField, string]>([
   );
   expect(unreachableTerms).toEqual([]);
 });
+
+test('each fixture term yields its own genre beside "vs"', () => {
+  const unreachableTerms = GENRE_RULES.flatMap((rule) =>
+    (rule.fixture?.split(',') ?? []).filter(
+      (term) => classifyGenre({ title: `${term}: X vs Y` }) !== rule.genre
+    )
+  );
+  expect(unreachableTerms).toEqual([]);
+});

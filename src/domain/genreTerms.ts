@@ -13,7 +13,8 @@ export const GENRES = [
 
 export type Genre = (typeof GENRES)[number];
 
-export type TermField = 'title' | 'titleOrEpisode' | 'category';
+/** A `fixture` term counts only in a title or episode title that names two opponents. */
+export type TermField = 'title' | 'titleOrEpisode' | 'fixture' | 'category';
 
 /**
  * Each field lists comma-separated terms in the form that `normalizeText` returns. A term matches
@@ -54,6 +55,7 @@ export const GENRE_RULES: GenreRule[] = [
   },
 
   // A named sport precedes the competition names that several sports share.
+  { genre: 'football', titleOrEpisode: 'afc wimbledon' },
   {
     genre: 'badminton',
     title: 'badminton, bulutangkis, bulu tangkis',
@@ -68,19 +70,20 @@ export const GENRE_RULES: GenreRule[] = [
       gymnastics, handball, hockey, horse racing, judo, kickboxing, muay thai, netball, padel,
       pencak silat, rugby, sailing, sail grand prix, skating, snooker, sumo, takraw, tenis, tennis,
       tinju, triathlon, voli, volley, volleyball, wrestling, yachting, yacht race, surf league,
-      athletics`,
+      athletics, futsal, esports, ultimate pool`,
     titleOrEpisode: `atp, wta, wimbledon, roland garros, davis cup, billie jean king cup,
       grand slam, v league, fiba, nba, wnba, ibl, nfl, nhl, mlb, kbo, fivb, avc, vnl, proliga,
       livoli, pga, lpga, asian tour, dp world tour, ryder cup, ufc, mma, wwe, one championship,
       one fc, one friday fights, bwf martial arts, one pride, fight night, fei, ibsf, isu, ittf,
-      psa, wtt, uci, tour de france, tour de langkawi, sailgp, svns, sea games, asian games`,
+      psa, wtt, uci, tour de france, tour de langkawi, sailgp, svns, lfp, fih, icc, nbl,
+      euroleague, ehf, ihf, cev, karate 1, rizin, global champions tour`,
     category: 'american football',
   },
   {
     genre: 'football',
-    title: `football, ^ soccer, globe soccer, sepak bola, sepakbola, futsal, bola dunia,
-      ^ a league`,
-    titleOrEpisode: `fifa, uefa, afc, aff, caf, concacaf, conmebol, pssi, lfp, jfa, ucl, uel, uecl,
+    title: `football, ^ soccer, globe soccer, sepak bola, sepakbola, bola sepak, bolasepak,
+      bola dunia, ^ a league`,
+    titleOrEpisode: `fifa, uefa, afc, aff, caf, concacaf, conmebol, pssi, jfa, ucl, uel, uecl,
       uwcl, uyl, unl, afcon, africa cup of nations, acl two, acl elite, epl, efl, mls,
       premier league, europa league, conference league, fa cup, carabao cup, la liga, laliga,
       serie a, bundesliga, ligue 1, eredivisie, super lig, primeira liga, liga portugal,
@@ -88,7 +91,10 @@ export const GENRE_RULES: GenreRule[] = [
       j league, j1 league, k league, a league men, a league women, alm, women s super league,
       saudi league, thai league, bri super league, asean cup, liga 1, liga 2, liga 3, liga inggris,
       liga italia, liga spanyol, liga jerman, liga champions, mutv, lfctv, lfc, chelsea tv, psg tv,
-      persib, persija, persebaya`,
+      persib, persija, persebaya, premiere league, pltv, seriea, dutch league, portuguese league,
+      saudi pro league, saudi king s cup, saudi super cup, coupe de france, supercopa, spfl,
+      community shield, piala malaysia, liga belanda, liga prancis, liga eropa, maurice revello,
+      wafcon, soeratin`,
     category: 'football, soccer, sepak bola, sepakbola',
   },
   {
@@ -101,11 +107,13 @@ export const GENRE_RULES: GenreRule[] = [
       formula drift, super formula, worldsbk, wsbk, arrc, wrc, wec, dtm, tcr, almc, alms, gtwc,
       w series, elms, ewc, gt3, gt4, imsa, nascar, indycar, le mans series, le mans cup,
       hours of le mans, le mans 24, gt world, super gt, carrera cup, porsche supercup,
-      ferrari challenge, extreme e, mlmc`,
+      ferrari challenge, extreme e, mlmc, iatc, wsx, erc, european rally, ligier, super trofeo,
+      sro, ducati, f1h2o, supercar championship, chequered flag`,
     category: 'motorsport, motorsports, motor sport, motor sports, sports motor, auto racing',
   },
 
   // Other subjects precede the ambiguous sport terms: "Konser Piala Dunia" is a concert.
+  { genre: 'sport', titleOrEpisode: 'sea games, asean games, asian games' },
   { genre: 'religion', category: 'religion, religi, agama, rohani' },
   {
     genre: 'religion',
@@ -126,7 +134,9 @@ export const GENRE_RULES: GenreRule[] = [
   {
     genre: 'badminton',
     titleOrEpisode: `bwf, yonex, all england, indonesia masters, indonesia open, malaysia masters,
-      malaysia open, thailand masters, denmark open`,
+      malaysia open, thailand masters, denmark open, korea masters, japan masters, kumamoto masters,
+      orleans masters, hylo open, arctic open, india open, taipei open, super 1000, super 750,
+      super 500, super 300, batc, bamtc, purple league, pb djarum`,
   },
   {
     genre: 'football',
@@ -134,9 +144,21 @@ export const GENRE_RULES: GenreRule[] = [
       friendly match, international friendly, fc vs, arsenal, man city, man united, manchester city,
       manchester united, real madrid, juventus, matchweek, pl, euro 2024, euro 2028,
       world cup qualifiers, european qualifiers, european qual, shopee cup, australia cup,
-      classic match, classic soccer, goals of the season`,
+      classic match, classic soccer, goals of the season, euro qual, euro quali, euro qualifiers,
+      euro qualification, euro classic, road to euro, cup of nations, club friendly,
+      club friendlies, mitsubishi electric cup, asean hyundai, piala eropa, sportacular match,
+      netbusters`,
   },
-  { genre: 'motorsport', title: 'grand prix, ^ gp, macau gp, ^ rally' },
+  { genre: 'sport', fixture: 'barcelona open, lyon open, cricket, odi' },
+  {
+    genre: 'football',
+    fixture: `world cup, asian cup, nations league, super cup, euro, acl, wsl, msl, a league,
+      friendly, fc, liverpool, chelsea, tottenham, man utd, newcastle united, aston villa, everton,
+      west ham, leeds united, barcelona, atletico, bayern, dortmund, milan, napoli, lazio, psg,
+      marseille, lyon, ajax, psv, feyenoord, benfica, al nassr, al hilal, arema, bali united, psm,
+      psis, pss, persis, persik, persita`,
+  },
+  { genre: 'motorsport', title: 'grand prix, ^ gp, macau gp, ^ rally, fastzone' },
 
   // The broadest terms come last.
   { genre: 'sport', title: 'sport, sports, sport7, olahraga, kabar arena, olympics, olimpiade' },
