@@ -3,8 +3,8 @@ import {
   isActive,
   listOrphanNotificationIds,
   markForRescheduling,
+  markUnscheduled,
   type ReminderContext,
-  setReminderState,
 } from '~/domain/reminders';
 import type { Instant, Reminder } from '~/domain/types';
 
@@ -73,8 +73,7 @@ export function createReminderSync({
     reminders$.set(reminders);
 
     const errors = await executeCalls(calls, context.now);
-    if (errors.size > 0)
-      reminders$.set(setReminderState(reminders, [...errors.keys()], 'scheduled'));
+    if (errors.size > 0) reminders$.set(markUnscheduled(reminders, [...errors.keys()]));
 
     // The next reconciliation repeats either step if it fails.
     await Promise.allSettled([

@@ -1,5 +1,6 @@
 import { removeDuplicateIds } from './collections';
 import { listFollowAirings } from './follows';
+import { isOutdatedCopy } from './matchSnapshots';
 import { isSameAiring } from './programmeSnapshot';
 import {
   createReminder,
@@ -19,17 +20,6 @@ const MAX_FOLLOW_REMINDER_COUNT = 40;
 
 type Airing = Programme & { followId: string };
 
-/** True when the programme of `reminder` has moved and has another reminder at its new time. */
-function isSuperseded(reminder: Reminder, reminders: readonly Reminder[]): boolean {
-  const programme = getSnapshotProgramme(reminder);
-  return (
-    reminder.isScheduleChanged &&
-    reminders.some(
-      (other) => isActive(other) && !other.isScheduleChanged && isSameAiring(other, programme)
-    )
-  );
-}
-
 /**
  * Returns the next airings of `follow` that the viewer has not cancelled. The follow's reminders
  * in `unmatchedReminders` are included, so that a cleared cache or a changed schedule loses none.
@@ -39,8 +29,9 @@ function selectAirings(
   follow: Follow,
   reminders: readonly Reminder[],
   unmatchedReminders: readonly Reminder[],
-  { guide, now, isPartlyRefreshed }: ReminderContext
+  context: ReminderContext
 ): Airing[] {
+  const { guide, now, isPartlyRefreshed } = context;
   const statesByProgrammeId = new Map(
     reminders.map(({ programmeId, state }) => [programmeId, state])
   );
@@ -50,20 +41,22 @@ function selectAirings(
       ? statesByProgrammeId.get(airing.id) === 'cancelled'
       : isPartlyRefreshed &&
         reminders.some((other) => other.state === 'cancelled' && isSameAiring(other, airing));
-  const ownReminders = unmatchedReminders.filter(
-    (reminder) => reminder.followId === follow.id && !isSuperseded(reminder, reminders)
-  );
+  const ownReminders = unmatchedReminders.filter(({ followId }) => followId === follow.id);
   const uncachedAirings = ownReminders
     .filter(({ isScheduleChanged }) => !isScheduleChanged)
     .map(getSnapshotProgramme);
 
   const nextAirings = [...listFollowAirings(guide, follow, reminders, now), ...uncachedAirings]
-    .filter((airing) => !isCancelled(airing))
+    .filter((airing) => !isCancelled(airing) && !isOutdatedCopy(airing, context))
     .sort(compareByStart)
     .filter(
       ({ id }, index) => index < AIRINGS_PER_FOLLOW || statesByProgrammeId.get(id) === 'fired'
     );
-  return [...nextAirings, ...ownReminders.map(getSnapshotProgramme)].map((programme) => ({
+  // A reminder is dropped when its airing is among `nextAirings` under another id.
+  const unlistedAirings = ownReminders
+    .filter((reminder) => !nextAirings.some((airing) => isSameAiring(reminder, airing)))
+    .map(getSnapshotProgramme);
+  return [...nextAirings, ...unlistedAirings].map((programme) => ({
     ...programme,
     followId: follow.id,
   }));

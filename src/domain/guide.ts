@@ -69,7 +69,7 @@ export function getChannelSchedule(guide: Guide, channelId: string, range: TimeR
 }
 
 /** Returns the channel's programmes on the WIB date that contains `instant`. */
-function getDateSchedule(guide: Guide, channelId: string, instant: Instant): Schedule {
+export function getDateSchedule(guide: Guide, channelId: string, instant: Instant): Schedule {
   const day = findDay(guide, instant);
   return day ? getDaySchedule(day, channelId) : EMPTY_SCHEDULE;
 }
@@ -77,6 +77,13 @@ function getDateSchedule(guide: Guide, channelId: string, instant: Instant): Sch
 export function findDay(guide: Guide, instant: Instant): GuideDay | undefined {
   const dateStart = getDateStart(instant);
   return guide.days.find((day) => day.start === dateStart);
+}
+
+/** True when the date on which `programme` starts is cached and does not list it. */
+export function isAbsentFromStartDate(guide: Guide, { id, channelId, start }: Programme): boolean {
+  const day = findDay(guide, start);
+  if (!day) return false;
+  return !getDaySchedule(day, channelId).some((other) => other.id === id && other.start === start);
 }
 
 export function findCurrentInGuide(

@@ -1,7 +1,6 @@
-import { findProgramme, type Guide } from './guide';
-import { getNeighbourKey, listNearbyProgrammes, MAX_SHIFT_MS } from './programmeSnapshot';
+import { findProgramme, getDateSchedule, type Guide, isAbsentFromStartDate } from './guide';
+import { compareEpisodes, listNearbyProgrammes } from './programmeSnapshot';
 import { isSameTitle } from './text';
-import { isTitleVariant } from './textMatch';
 import { getDateStart } from './time';
 import type { Instant, Programme, ProgrammeSnapshot } from './types';
 
@@ -12,77 +11,52 @@ export type MatchContext = {
   isPartlyRefreshed: boolean;
 };
 
-type MatchOptions<Snapshot> = {
-  acceptsOtherTitle(snapshot: Snapshot, programme: Programme): boolean;
-  /** Such a snapshot loses a programme to any other snapshot of the same rank. */
-  isLowPriority(snapshot: Snapshot): boolean;
-};
-
-const DEFAULT_OPTIONS = { acceptsOtherTitle: () => false, isLowPriority: () => false };
-
-/** An ended programme may have been postponed. It is looked up while that parses no past date. */
-function isTracked({ startSnapshot, endSnapshot }: ProgrammeSnapshot, now: Instant): boolean {
-  return endSnapshot > now || startSnapshot - MAX_SHIFT_MS >= getDateStart(now);
+/** True for a date's copy of a programme across midnight that the date before has since changed. */
+export function isOutdatedCopy(programme: Programme, context: MatchContext): boolean {
+  return context.isPartlyRefreshed && isAbsentFromStartDate(context.guide, programme);
 }
 
-function compareEpisodes(
-  { episodeTitleSnapshot }: ProgrammeSnapshot,
-  { episodeTitle }: Programme
-): 'same' | 'different' | 'unknown' {
-  if (!episodeTitleSnapshot || !episodeTitle) return 'unknown';
-  if (isSameTitle(episodeTitleSnapshot, episodeTitle)) return 'same';
-  return isTitleVariant(episodeTitleSnapshot, episodeTitle) ? 'unknown' : 'different';
+/** A programme that was to end earlier today can be listed again under its id. */
+function listPostponements(snapshot: ProgrammeSnapshot, { guide, now }: MatchContext): Programme[] {
+  if (snapshot.startSnapshot < getDateStart(now)) return [];
+  return getDateSchedule(guide, snapshot.channelId, now).filter(
+    ({ id, start }) => id === snapshot.programmeId && start > now
+  );
+}
+
+/** Returns the programmes, of any title, that `snapshot` can have become. */
+function listCandidates(snapshot: ProgrammeSnapshot, context: MatchContext): Programme[] {
+  const { guide, now, isPartlyRefreshed } = context;
+  const { programmeId, channelId, startSnapshot, endSnapshot } = snapshot;
+  if (endSnapshot <= now) return listPostponements(snapshot, context);
+
+  const programmes = listNearbyProgrammes(guide, channelId, startSnapshot)
+    .concat(findProgramme(guide, programmeId, startSnapshot) ?? [])
+    .filter((programme) => !isOutdatedCopy(programme, context));
+  const programmeWithId = programmes.find(({ id }) => id === programmeId);
+
+  return programmes.filter((programme) => {
+    if (programme.id === programmeId) return programme === programmeWithId;
+    const episodes = compareEpisodes(snapshot.episodeTitleSnapshot, programme.episodeTitle);
+    const areUpcoming = startSnapshot > now && programme.start > now;
+    if (areUpcoming && episodes === 'same' && snapshot.isEpisodeTitleUnique) return true;
+    if (programmeWithId) return programme.start === startSnapshot;
+    if (snapshot.neighbourStarts.includes(programme.start)) {
+      return areUpcoming && episodes !== 'different' && !isPartlyRefreshed;
+    }
+    return startSnapshot > now ? programme.end > now : episodes !== 'different';
+  });
 }
 
 /** A lower rank is a better match. */
 function getRank(snapshot: ProgrammeSnapshot, programme: Programme): number {
   const hasSameId = programme.id === snapshot.programmeId;
   const hasSameTitle = isSameTitle(programme.title, snapshot.titleSnapshot);
-  const episodes = compareEpisodes(snapshot, programme);
+  const episodes = compareEpisodes(snapshot.episodeTitleSnapshot, programme.episodeTitle);
   if (hasSameId && hasSameTitle && episodes !== 'different') return 0;
   if (hasSameTitle && episodes === 'same') return 1;
   if (hasSameId) return 2;
   return hasSameTitle ? 3 : 4;
-}
-
-function getShiftMs(snapshot: ProgrammeSnapshot, programme: Programme): number {
-  return Math.abs(programme.start - snapshot.startSnapshot);
-}
-
-function isNearby(snapshot: ProgrammeSnapshot, programme: Programme): boolean {
-  return (
-    programme.channelId === snapshot.channelId && getShiftMs(snapshot, programme) <= MAX_SHIFT_MS
-  );
-}
-
-function isNeighbour(snapshot: ProgrammeSnapshot, programme: Programme): boolean {
-  return (
-    snapshot.neighbourKeys.includes(getNeighbourKey(programme)) &&
-    isSameTitle(programme.title, snapshot.titleSnapshot)
-  );
-}
-
-/** Returns the programmes, of any title, that `snapshot` can have become. */
-function listCandidates(
-  snapshot: ProgrammeSnapshot,
-  { guide, now, isPartlyRefreshed }: MatchContext
-): Programme[] {
-  const { programmeId, channelId, startSnapshot, endSnapshot } = snapshot;
-  const programmes = [...listNearbyProgrammes(guide, channelId, startSnapshot)];
-  // A nearby record that the channel's schedule omits is another date's outdated copy.
-  const recordWithId = findProgramme(guide, programmeId, startSnapshot);
-  if (recordWithId && !isNearby(snapshot, recordWithId)) programmes.push(recordWithId);
-
-  const isRemoved = !isPartlyRefreshed && !programmes.some(({ id }) => id === programmeId);
-  return programmes.filter((programme) => {
-    if (programme.id === programmeId) return true;
-    const isOtherEpisode = compareEpisodes(snapshot, programme) === 'different';
-    if (isNeighbour(snapshot, programme)) {
-      return isRemoved && !isOtherEpisode && startSnapshot > now && programme.start > now;
-    }
-    if (startSnapshot > now) return true;
-    return !isOtherEpisode && (endSnapshot > now || programme.start > now);
-  });
 }
 
 /**
@@ -92,31 +66,24 @@ function listCandidates(
 export function matchSnapshots<Snapshot extends ProgrammeSnapshot>(
   snapshots: readonly Snapshot[],
   context: MatchContext,
-  { acceptsOtherTitle, isLowPriority }: MatchOptions<Snapshot> = DEFAULT_OPTIONS
+  acceptsOtherTitle?: (snapshot: Snapshot, programme: Programme) => boolean
 ): Map<Snapshot, Programme> {
   const pairs = snapshots
-    .filter((snapshot) => isTracked(snapshot, context.now))
     .flatMap((snapshot) =>
       listCandidates(snapshot, context)
         .filter(
           (programme) =>
             isSameTitle(programme.title, snapshot.titleSnapshot) ||
-            acceptsOtherTitle(snapshot, programme)
+            acceptsOtherTitle?.(snapshot, programme)
         )
         .map((programme) => ({
           snapshot,
           programme,
           rank: getRank(snapshot, programme),
-          priorityIndex: isLowPriority(snapshot) ? 1 : 0,
-          shiftMs: getShiftMs(snapshot, programme),
+          shiftMs: Math.abs(programme.start - snapshot.startSnapshot),
         }))
     )
-    .sort(
-      (first, second) =>
-        first.rank - second.rank ||
-        first.priorityIndex - second.priorityIndex ||
-        first.shiftMs - second.shiftMs
-    );
+    .sort((first, second) => first.rank - second.rank || first.shiftMs - second.shiftMs);
 
   const matches = new Map<Snapshot, Programme>();
   const isClaimed = ({ id }: Programme): boolean =>

@@ -1,11 +1,12 @@
 import { getChannelSchedule, type Guide } from './guide';
 import type { Schedule } from './schedule';
 import { isSameTitle } from './text';
+import { isTitleVariant } from './textMatch';
 import { HOUR_MS, isOverlapping } from './time';
 import type { CalendarLink, Instant, Programme, ProgrammeSnapshot, TimeRange } from './types';
 
 /** The largest shift of a start after which a programme with a new id counts as moved. */
-export const MAX_SHIFT_MS = 2 * HOUR_MS;
+const MAX_SHIFT_MS = 2 * HOUR_MS;
 
 /** Returns the channel's programmes that start within `MAX_SHIFT_MS` of `start`. */
 export function listNearbyProgrammes(guide: Guide, channelId: string, start: Instant): Schedule {
@@ -13,12 +14,20 @@ export function listNearbyProgrammes(guide: Guide, channelId: string, start: Ins
   return getChannelSchedule(guide, channelId, range).filter((other) => other.start >= range.start);
 }
 
-/** The key omits the id, because a feed can regenerate every id. */
-export function getNeighbourKey({ start, episodeTitle }: Programme): string {
-  return `${start}:${episodeTitle ?? ''}`;
+/** An episode title that is absent, or has gained or lost words, gives `unknown`. */
+export function compareEpisodes(
+  first: string | null,
+  second: string | null
+): 'same' | 'different' | 'unknown' {
+  if (!first || !second) return 'unknown';
+  if (isSameTitle(first, second)) return 'same';
+  return isTitleVariant(first, second) ? 'unknown' : 'different';
 }
 
 export function createSnapshot(guide: Guide, programme: Programme): ProgrammeSnapshot {
+  const neighbours = listNearbyProgrammes(guide, programme.channelId, programme.start).filter(
+    (other) => !isOverlapping(other, programme) && isSameTitle(other.title, programme.title)
+  );
   return {
     programmeId: programme.id,
     channelId: programme.channelId,
@@ -26,10 +35,10 @@ export function createSnapshot(guide: Guide, programme: Programme): ProgrammeSna
     episodeTitleSnapshot: programme.episodeTitle,
     startSnapshot: programme.start,
     endSnapshot: programme.end,
-    neighbourKeys: listNearbyProgrammes(guide, programme.channelId, programme.start)
-      .filter((other) => !isOverlapping(other, programme))
-      .filter((other) => isSameTitle(other.title, programme.title))
-      .map(getNeighbourKey),
+    neighbourStarts: neighbours.map(({ start }) => start),
+    isEpisodeTitleUnique: neighbours.every(
+      ({ episodeTitle }) => compareEpisodes(episodeTitle, programme.episodeTitle) === 'different'
+    ),
   };
 }
 

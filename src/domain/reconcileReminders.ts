@@ -3,7 +3,7 @@ import { applyFollows } from './followReminders';
 import { isFollowMatch } from './follows';
 import { findDay } from './guide';
 import { matchSnapshots } from './matchSnapshots';
-import { createSnapshot, getSnapshotRange } from './programmeSnapshot';
+import { compareEpisodes, createSnapshot, getSnapshotRange } from './programmeSnapshot';
 import {
   getFireAt,
   isActive,
@@ -23,10 +23,21 @@ export type Reconciliation = { reminders: Reminder[]; calls: SchedulerCall[] };
 /** The fields, besides the start, that the text of a notification depends on. */
 const NOTIFICATION_FIELDS = ['titleSnapshot', 'episodeTitleSnapshot', 'isScheduleChanged'] as const;
 
+function isPending({ state, fireAt }: Reminder, now: Instant): boolean {
+  return state === 'scheduled' && fireAt > now;
+}
+
 /** The system has displayed a scheduled notification once its `fireAt` has passed. */
 function markFiredWhenDue(reminder: Reminder, now: Instant): Reminder {
   const isDue = reminder.state === 'scheduled' && reminder.fireAt <= now;
   return isDue && !reminder.needsScheduling ? { ...reminder, state: 'fired' } : reminder;
+}
+
+/** When the programme has moved earlier and is already on, the viewer is told at once. */
+function expireReminder(reminder: Reminder, now: Instant): Reminder {
+  const hasStartedEarly = isPending(reminder, now) && reminder.endSnapshot > now;
+  const fireAt = hasStartedEarly ? now : reminder.fireAt;
+  return { ...reminder, state: 'expired', fireAt, needsScheduling: hasStartedEarly };
 }
 
 function updateSnapshot(
@@ -55,14 +66,17 @@ function updateReminder(
   programme: Programme | undefined,
   context: ReminderContext
 ): Reminder {
+  const { now } = context;
   if (previous.state === 'expired') {
-    return { ...previous, programmeId: programme?.id ?? previous.programmeId };
+    return {
+      ...previous,
+      programmeId: programme?.id ?? previous.programmeId,
+      needsScheduling: previous.needsScheduling && previous.endSnapshot > now,
+    };
   }
-  const reminder = updateSnapshot(markFiredWhenDue(previous, context.now), programme, context);
+  const reminder = updateSnapshot(markFiredWhenDue(previous, now), programme, context);
   if (reminder.state === 'cancelled') return reminder;
-  if (reminder.startSnapshot <= context.now) {
-    return { ...reminder, state: 'expired', needsScheduling: false };
-  }
+  if (reminder.startSnapshot <= now) return expireReminder(reminder, now);
 
   const fireAt = getFireAt(reminder.startSnapshot, context.leadMinutes);
   const hasMoved = reminder.startSnapshot !== previous.startSnapshot;
@@ -81,10 +95,12 @@ function isRefinedAiring(
 ): boolean {
   const follow = follows.find(({ id }) => id === reminder.followId);
   if (!follow) return false;
+  const isRelated =
+    isOverlapping(programme, getSnapshotRange(reminder)) ||
+    compareEpisodes(programme.episodeTitle, reminder.episodeTitleSnapshot) === 'same';
   const isRefinement =
     programme.id === reminder.programmeId ||
-    (isOverlapping(programme, getSnapshotRange(reminder)) &&
-      isTitleVariant(programme.title, reminder.titleSnapshot));
+    (isRelated && isTitleVariant(programme.title, reminder.titleSnapshot));
   return isRefinement && isFollowMatch(follow, programme);
 }
 
@@ -94,10 +110,9 @@ function updateReminders(
   context: ReminderContext
 ): Reminder[] {
   const { now } = context;
-  const programmes = matchSnapshots(previousReminders, context, {
-    acceptsOtherTitle: (reminder, programme) => isRefinedAiring(reminder, programme, follows),
-    isLowPriority: (reminder) => !isActive(reminder),
-  });
+  const programmes = matchSnapshots(previousReminders, context, (reminder, programme) =>
+    isRefinedAiring(reminder, programme, follows)
+  );
   // Launch expires a reminder from the cache, before a fetch can reveal that it was postponed.
   const postponedReminders = previousReminders
     .filter(
@@ -140,17 +155,12 @@ export function reconcileReminders(
   );
   const reminders = updateReminders(retainedReminders, follows, context);
 
-  const closingCalls = previousReminders
-    .filter(({ state, fireAt }) => state === 'scheduled' && fireAt > now)
-    .flatMap(({ id, notificationId }): SchedulerCall[] => {
-      const reminder = reminders.find((candidate) => candidate.id === id);
-      if (reminder && isActive(reminder)) return [];
-      // The programme has moved earlier and is already on, so the viewer is told at once.
-      if (reminder?.state === 'expired' && reminder.endSnapshot > now) {
-        return [{ type: 'schedule', reminder: { ...reminder, fireAt: now } }];
-      }
-      return [{ type: 'cancel', notificationId }];
-    });
+  const notifyingIds = reminders
+    .filter((reminder) => isActive(reminder) || reminder.needsScheduling)
+    .map(({ id }) => id);
+  const cancelCalls = previousReminders
+    .filter((reminder) => isPending(reminder, now) && !notifyingIds.includes(reminder.id))
+    .map(({ notificationId }): SchedulerCall => ({ type: 'cancel', notificationId }));
   const scheduleCalls = reminders
     .filter((reminder) => reminder.needsScheduling)
     .map((reminder): SchedulerCall => ({ type: 'schedule', reminder }));
@@ -159,6 +169,6 @@ export function reconcileReminders(
     reminders: reminders.map((reminder) =>
       markFiredWhenDue({ ...reminder, needsScheduling: false }, now)
     ),
-    calls: [...closingCalls, ...scheduleCalls],
+    calls: [...cancelCalls, ...scheduleCalls],
   };
 }

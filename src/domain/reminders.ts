@@ -128,6 +128,18 @@ export function markForRescheduling(reminders: readonly Reminder[], now: Instant
   );
 }
 
+/** Makes the next reconciliation repeat the scheduler call of each of `reminderIds`. */
+export function markUnscheduled(
+  reminders: readonly Reminder[],
+  reminderIds: readonly string[]
+): Reminder[] {
+  return reminders.map((reminder) => {
+    if (!reminderIds.includes(reminder.id)) return reminder;
+    const state = reminder.state === 'fired' ? 'scheduled' : reminder.state;
+    return { ...reminder, state, needsScheduling: true };
+  });
+}
+
 /**
  * Returns the pending notifications that no reminder accounts for. An inexact alarm can be late,
  * so a notification that is already due is kept until its programme ends.

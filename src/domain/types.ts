@@ -43,8 +43,10 @@ export type ProgrammeSnapshot = {
   episodeTitleSnapshot: string | null;
   startSnapshot: Instant;
   endSnapshot: Instant;
-  /** The channel's other airings of the title that were listed within two hours of this one. */
-  neighbourKeys: string[];
+  /** The starts of the channel's other airings of the title within two hours of this one. */
+  neighbourStarts: Instant[];
+  /** True when each of those airings has a different episode title. */
+  isEpisodeTitleUnique: boolean;
 };
 
 export const REMINDER_STATES = ['scheduled', 'fired', 'cancelled', 'expired'] as const;

@@ -10,5 +10,6 @@ export const snapshotSchema = v.object({
   episodeTitleSnapshot: v.nullable(v.string()),
   startSnapshot: isoInstantSchema,
   endSnapshot: isoInstantSchema,
-  neighbourKeys: v.array(v.string()),
+  neighbourStarts: v.array(v.number()),
+  isEpisodeTitleUnique: v.boolean(),
 });

@@ -80,14 +80,18 @@ describe('while today is refreshed before tomorrow', () => {
     }
   );
 
-  test.each(['22:00-00:00', '22:15-00:15'])('an early start at %s is announced', async (times) => {
-    await followAiring('23:00-01:00');
-    await advanceClockTo(app.services, '22:20');
-    await publishAirings(createAiring('new', times));
-    expect(app.services.reminderScheduler.delivered).toMatchObject([
-      { body: expect.stringContaining('On now') },
-    ]);
-  });
+  test.each(['22:00-00:00', '22:15-00:15'])(
+    'an early start at %s is announced once',
+    async (times) => {
+      await followAiring('23:00-01:00');
+      await advanceClockTo(app.services, '22:20');
+      await publishAirings(createAiring('new', times));
+      await advanceClockTo(app.services, '23:00');
+      expect(app.services.reminderScheduler.delivered).toMatchObject([
+        { body: expect.stringContaining('On now') },
+      ]);
+    }
+  );
 
   test('a fired reminder does not notify again for a regenerated id', async () => {
     await followAiring('23:00-01:00');
@@ -96,13 +100,16 @@ describe('while today is refreshed before tomorrow', () => {
     expect(app.services.reminderScheduler.delivered).toHaveLength(1);
   });
 
-  test("a reminder ignores tomorrow's copy of its programme when that date fails", async () => {
-    await publishAirings(createAiring('old', '23:00-01:00'));
-    await setReminder(app, 'old');
-    app.services.guideSource.failingResources = [TOMORROW];
-    await publishAirings(createAiring('new', '22:30-00:30'));
-    expectReminderStarts('22:30');
-  });
+  test.each(['old', 'new'])(
+    "tomorrow's copy does not hide an earlier start under the id %s when that date fails",
+    async (id) => {
+      await publishAirings(createAiring('old', '23:00-01:00'));
+      await setReminder(app, 'old');
+      app.services.guideSource.failingResources = [TOMORROW];
+      await publishAirings(createAiring(id, '22:00-00:00'));
+      expectReminderStarts('22:00');
+    }
+  );
 
   test.each(['second', 'new'])(
     'an earlier airing does not replace one that moves to tomorrow under the id %s',
@@ -184,15 +191,55 @@ test.each(['second', 'regenerated'])(
   }
 );
 
-test('an active reminder gets a programme before a nearer cancelled one', async () => {
-  await publishAirings(createAiring('first', '21:00-22:00'), createAiring('second', '22:00-23:00'));
+describe('with two airings that have no episode title', () => {
+  beforeEach(() =>
+    publishAirings(createAiring('first', '20:30-21:30'), createAiring('second', '22:15-23:15'))
+  );
+
+  test('an ended reminder does not return for the second when both shift', async () => {
+    await addReminderAndEvent('first');
+    await advanceClockTo(app.services, '21:45');
+    await publishAirings(
+      createAiring('new-1', '20:35-21:35'),
+      createAiring('new-2', '22:20-23:20')
+    );
+    expect(listActiveReminders(app)).toEqual([]);
+    expectEventStarts('20:30');
+  });
+
+  test('a cancellation stays with the first when both shift', async () => {
+    await app.actions.addFollow({ kind: 'query', text: 'futsal' });
+    await app.actions.cancelReminder('first');
+    await publishAirings(
+      createAiring('new-1', '21:15-22:15'),
+      createAiring('new-2', '23:30-00:00')
+    );
+    expectReminderStarts('23:30');
+  });
+
+  test('the first, shifted and ended, does not replace the second', async () => {
+    await setReminder(app, 'second');
+    await advanceClockTo(app.services, '21:45');
+    await publishAirings(createAiring('new-1', '20:35-21:35'));
+    expect(listActiveReminders(app)).toMatchObject([{ isScheduleChanged: true }]);
+  });
+
+  test('the first, shifted, does not replace the second when another title takes its id', async () => {
+    await setReminder(app, 'second');
+    await publishAirings(
+      createAiring('first', '20:35-21:35'),
+      createRecord('second', 'indosiar', 'Fokus', '22:15', '23:15')
+    );
+    expect(listActiveReminders(app)).toMatchObject([{ isScheduleChanged: true }]);
+  });
+});
+
+test('a reminder does not follow an episode title that its neighbour shared', async () => {
+  const secondAiring = createAiring('second', '22:00-23:00', 'TBA');
+  await publishAirings(createAiring('first', '21:00-22:00', 'TBA'), secondAiring);
   await setReminder(app, 'first');
-  await app.actions.cancelReminder('first');
-  await setReminder(app, 'second');
-
-  await publishAirings(createAiring('new', '21:15-22:15'));
-
-  expectReminderStarts('21:15');
+  await publishAirings(createAiring('first', '21:00-22:00', 'Bintang vs Cosmo'), secondAiring);
+  expectReminderStarts('21:00');
 });
 
 test('reminders stay with their airings when an inserted programme shifts the ids', async () => {
