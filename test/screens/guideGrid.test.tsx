@@ -93,12 +93,13 @@ describe('blocks', () => {
     expect(getConcertStyle()).not.toEqual(undimmedStyle);
   });
 
-  test('a channel with no listings says so', async () => {
+  test('a channel says so when it has no listings, and after its last one', async () => {
     await renderGrid();
 
     await pressControl('Tomorrow');
 
-    expect(screen.getByText('Schedule not available yet')).toBeOnTheScreen();
+    const labels = screen.getAllByText('Schedule not available yet');
+    expect(labels.map((label) => getStyle(label).left / HOUR_WIDTH)).toEqual([0, 1.5, 16]);
   });
 
   test('a row and its channel cell grow together with the system text size', async () => {

@@ -8,11 +8,14 @@ import { findCurrentProgramme, type Schedule } from '~/domain/schedule';
 import type { TimeRange } from '~/domain/types';
 
 import type { GridContext } from './gridContext';
-import { CANVAS_WIDTH } from './gridMetrics';
+import { CANVAS_WIDTH, TICK_WIDTH } from './gridMetrics';
 import { GridText } from './GridText';
 import { ProgrammeBlock } from './ProgrammeBlock';
 import { StickyLabel } from './StickyLabel';
 import type { Span } from './useGridWindow';
+
+/** Listings that end less than two hours before midnight leave an ordinary gap. */
+const MIN_UNLISTED_WIDTH = 4 * TICK_WIDTH;
 
 type Props = {
   context: GridContext;
@@ -40,13 +43,20 @@ export const GridRow = memo(function GridRow({
   const { t, styles, viewportWidth } = context;
   const blocks = useMemo(() => layOutBlocks(schedule, dateRange), [schedule, dateRange]);
   const currentProgramme = useClockValue((now) => findCurrentProgramme(schedule, now));
+  const lastBlock = blocks.at(-1);
+  const listedWidth = lastBlock ? lastBlock.left + lastBlock.width : 0;
+  const unlistedWidth = CANVAS_WIDTH - listedWidth;
   return (
     <View testID="grid-row" style={[styles.row, { top }]}>
-      {blocks.length === 0 && (
-        <StickyLabel context={context} left={0} width={CANVAS_WIDTH}>
+      {unlistedWidth >= MIN_UNLISTED_WIDTH && listedWidth < mountedSpan.end && (
+        <StickyLabel context={context} left={listedWidth} width={unlistedWidth}>
           <GridText
             numberOfLines={2}
-            style={[styles.detail, styles.label, { width: viewportWidth * 0.9 }]}>
+            style={[
+              styles.detail,
+              styles.label,
+              { left: listedWidth, width: viewportWidth * 0.9 },
+            ]}>
             {t('status.noSchedule')}
           </GridText>
         </StickyLabel>
