@@ -15,6 +15,8 @@ import { subscribeToPull } from './pullToRefresh';
 import { createDevGuide } from '../devGuide';
 import { FIXTURE_MODES } from '../fixture/fixtureGuideSource';
 
+import './preview.css';
+
 const DEFAULT_FONT_SIZE = 16;
 
 // A request header would need a CORS preflight, which static hosts refuse. The browser's own

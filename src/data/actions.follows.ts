@@ -6,9 +6,11 @@ import type { ActionContext } from './actionContext';
 import type { NotificationActions } from './actions.notifications';
 import type { ReminderSync } from './reminderSync';
 
+/** With `noAiring` and `limitReached` the follow is stored, but has no reminder for a next airing. */
+type AddFollowResult = 'added' | 'noAiring' | 'limitReached' | 'denied';
+
 export type FollowActions = {
-  /** With `limitReached` the follow is stored, but its next airing has no reminder yet. */
-  addFollow(target: FollowTarget): Promise<'added' | 'limitReached' | 'denied'>;
+  addFollow(target: FollowTarget): Promise<AddFollowResult>;
   /** Inserts `follow`, or replaces the follow that has its id. */
   saveFollow(follow: Follow): Promise<void>;
   /** Resolves to the follow's fired reminders, for `restoreFollow`. */
@@ -34,10 +36,13 @@ export function createFollowActions(
     return reconcileAll();
   }
 
-  function isNextAiringCovered(follow: Follow): boolean {
+  function getAddResult(follow: Follow): AddFollowResult {
     const reminders = reminders$.peek();
     const [airing] = listFollowAirings(guideStore.getGuide(), follow, reminders, Date.now());
-    return !airing || reminders.some(({ programmeId }) => programmeId === airing.id);
+    if (!airing) return 'noAiring';
+    return reminders.some(({ programmeId }) => programmeId === airing.id)
+      ? 'added'
+      : 'limitReached';
   }
 
   return {
@@ -46,7 +51,7 @@ export function createFollowActions(
       const follow = createFollow(guideStore.getGuide(), target, Date.now());
       if (!hasFollow(follow.id)) follows$.set((follows) => [...follows, follow]);
       await reconcileAll();
-      return isNextAiringCovered(follow) ? 'added' : 'limitReached';
+      return getAddResult(follow);
     },
     saveFollow,
     removeFollow: (followId) =>

@@ -87,6 +87,7 @@ export const indonesian: typeof english = {
     programmes: 'Acara',
     noMatch: "Tidak ada saluran atau acara yang cocok dengan '{{query}}'",
     noMatchBody: 'Periksa ejaannya, atau ikuti agar diingatkan begitu masuk jadwal.',
+    noWordBody: 'Ketik huruf atau angka dari namanya.',
     genres: 'Jelajahi genre',
     allGenres: 'Semua genre',
     noGenreMatch: 'Belum ada acara di genre ini',
@@ -125,6 +126,7 @@ export const indonesian: typeof english = {
     cancelAction: 'Batalkan pengingat',
     setBefore: 'Kamu akan diingatkan {{minutes}} menit sebelum mulai',
     setAtStart: 'Kamu akan diingatkan saat acara mulai',
+    setStartingSoon: 'Pengingat dipasang. Acaranya segera mulai.',
     cancelled: 'Pengingat dibatalkan',
     overlaps: 'Pengingat dipasang. Jamnya bentrok dengan {{title}} pukul {{time}}.',
     scheduleChanged: 'Jadwal berubah',
@@ -173,6 +175,10 @@ export const indonesian: typeof english = {
     active: 'Mengikuti “{{text}}”',
     remove: 'Berhenti mengikuti “{{text}}”',
     added: 'Mengikuti “{{text}}”. Pengingat dipasang otomatis.',
+    addedWithoutAiring: {
+      title: 'Mengikuti “{{text}}”. Pengingat dipasang begitu ada jadwal tayang berikutnya.',
+      query: 'Mengikuti “{{text}}”. Belum ada tayangan yang cocok. Kata harus ditulis lengkap.',
+    },
     limitReached:
       'Jumlah pengingat sudah maksimal. Pengingat “{{text}}” dipasang begitu ada tempat.',
     removed: 'Tidak lagi mengikuti “{{text}}”',

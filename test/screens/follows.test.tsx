@@ -56,6 +56,20 @@ describe('from Search', () => {
     expect(screen.getByText('No airing listed yet')).toBeOnTheScreen();
   });
 
+  test('following part of a word says that no airing matches', async () => {
+    await followQuery('persi');
+
+    expect(screen.getByText(/No airing matches yet. Only whole words count/)).toBeOnTheScreen();
+  });
+
+  test('a query without a letter or digit offers no follow', async () => {
+    await renderApp('/search');
+
+    await typeQuery('(');
+
+    expect(screen.queryByText(/follow/i)).not.toBeOnTheScreen();
+  });
+
   test('a denied permission shows the explanation and follows nothing', async () => {
     const services = createServices();
     services.reminderScheduler.permission.promptAnswer = 'denied';

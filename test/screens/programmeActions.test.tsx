@@ -66,6 +66,15 @@ describe('bell', () => {
     expect(screen.getByText('Reminder set for 10 min before the start')).toBeOnTheScreen();
   });
 
+  test('does not promise a lead time that has passed', async () => {
+    installFakeClock('21:10');
+    await renderApp('/guide');
+
+    await pressControl(BELL_OFF);
+
+    expect(screen.getByText('Reminder set. It starts soon.')).toBeOnTheScreen();
+  });
+
   test('a double tap during the permission prompt sets one reminder', async () => {
     const { reminderScheduler } = (await renderApp('/guide')).services;
     const answerPrompt = suspendCalls(reminderScheduler.requestPermission);

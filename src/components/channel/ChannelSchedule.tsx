@@ -43,7 +43,7 @@ export function ChannelSchedule({ channel }: { channel: Channel }): ReactElement
   const upcomingProgrammes = useChannelWindow(channel.id, hours);
 
   const items: Item[] = [{ type: 'section', key: 'now', text: t('channel.onNow') }];
-  if (currentProgramme) items.push(...createProgrammeItems([currentProgramme], 'schedule'));
+  if (currentProgramme) items.push(...createProgrammeItems([currentProgramme], 'current'));
   else items.push({ type: 'empty', key: 'offAir', text: nextText });
 
   if (currentProgramme || upcomingProgrammes.length > 0) {

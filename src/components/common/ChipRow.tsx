@@ -40,7 +40,7 @@ export function ChipRow<Value extends string>({
   const selectedCentre = centresByValue[selectedValue];
   // The selected chip is the only thing that names the displayed date, so it is kept in view.
   useEffect(() => {
-    if (selectedCentre === undefined) return;
+    if (selectedCentre === undefined || rowWidth === 0) return;
     scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCentre - rowWidth / 2), animated });
   }, [selectedCentre, rowWidth, animated]);
 

@@ -2,19 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { compactText } from '~/domain/text';
-
 import { useFollowToggle } from './useFollowToggle';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
-export function FollowQueryButton({ query }: { query: string }): ReactElement | null {
+export function FollowQueryButton({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const { follow, toggleFollow } = useFollowToggle({ kind: 'query', text: query });
-  // A query without a letter or digit can never match.
-  if (compactText(query) === '') return null;
-
   const text = t(follow ? 'follow.active' : 'follow.query', { text: query });
   return (
     <Touchable

@@ -12,7 +12,8 @@ export async function addFollowWithFeedback(
   const result = await actions.addFollow(target);
   if (result === 'denied') return openSheet('notification-permission');
   if (result === 'added' && actions.claimExactAlarmNotice()) return openSheet('exact-alarm');
-  showToast(t(`follow.${result}`, { text: target.text }), {
+  const key = result === 'noAiring' ? (`addedWithoutAiring.${target.kind}` as const) : result;
+  showToast(t(`follow.${key}`, { text: target.text }), {
     text: t('follow.manage'),
     onPress: openFollows,
   });

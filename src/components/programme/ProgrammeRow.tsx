@@ -11,6 +11,7 @@ import type { Programme } from '~/domain/types';
 
 import { CalendarButton } from './CalendarButton';
 import { MarkBadge } from './MarkBadge';
+import { RemainingTime } from './RemainingTime';
 import { ReminderButton } from './ReminderButton';
 import { AppText } from '../common/AppText';
 import { openProgramme } from '../common/navigation';
@@ -18,13 +19,16 @@ import { ProgressBar } from '../common/ProgressBar';
 import { joinLabel, Touchable } from '../common/Touchable';
 import { useIsCompact } from '../common/useIsCompact';
 
-/** A `schedule` row stands under its channel and day. `otherDay` names the day, `airing` both. */
-export type ProgrammeRowVariant = 'schedule' | 'otherDay' | 'airing';
+/**
+ * A `schedule` row stands under its channel and day. `current` adds the remaining time, `otherDay`
+ * the day, and `airing` the day and the channel.
+ */
+export type ProgrammeRowVariant = 'schedule' | 'current' | 'otherDay' | 'airing';
 
 type Props = { programme: Programme; variant: ProgrammeRowVariant };
 
 /** Wide enough for "00:00", "Tomorrow" or "10:00 pm". */
-const TIME_COLUMN_WIDTHS = { schedule: 48, otherDay: 48, airing: 64, clock12: 70 };
+const TIME_COLUMN_WIDTHS = { schedule: 48, current: 48, otherDay: 48, airing: 64, clock12: 70 };
 
 /** The screen's edges, the row's padding and its two buttons. */
 const FIXED_WIDTH = 148;
@@ -101,8 +105,9 @@ export const ProgrammeRow = memo(function ProgrammeRow({
             </View>
           )}
           {phase === 'current' && (
-            <View className="pr-1 pt-1">
+            <View className="gap-1 pr-1 pt-1">
               <ProgressBar programme={programme} />
+              {variant === 'current' && <RemainingTime end={programme.end} />}
             </View>
           )}
         </View>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useApp } from '~/data/appContext';
-import { useClockValue, useTimeFormatter } from '~/data/query.clock';
+import { useTimeFormatter } from '~/data/query.clock';
+import { usePhase } from '~/data/query.guide';
 import { useHasReminder } from '~/data/query.reminders';
 import { useSetting } from '~/data/query.settings';
 import { getFullTitle } from '~/domain/programmeText';
@@ -28,11 +29,12 @@ export function ReminderButton({
   const app = useApp();
   const time = useTimeFormatter().formatTime(programme.start);
   const minutes = useSetting('leadMinutes');
-  const hasStarted = useClockValue((now) => programme.start <= now);
+  const phase = usePhase(programme);
+  const hasStarted = phase !== 'upcoming';
   const isOn = useHasReminder(programme.id) && !hasStarted;
 
   function getText(): string {
-    if (hasStarted) return t('reminder.alreadyStarted');
+    if (hasStarted) return t(phase === 'ended' ? 'programme.ended' : 'reminder.alreadyStarted');
     if (isOn) return t('reminder.cancelAction');
     return minutes === 0 ? t('reminder.remindAtStart') : t('reminder.remindBefore', { minutes });
   }

@@ -1,4 +1,5 @@
 import type { App } from '~/data/createApp';
+import { getFireAt } from '~/domain/reminders';
 import type { Programme, Reminder } from '~/domain/types';
 
 import { openSheet } from '../common/navigation';
@@ -6,6 +7,7 @@ import { showToast } from '../common/toast';
 
 function getConfirmationText(
   { stores, localization }: App,
+  { start }: Programme,
   overlappingReminder: Reminder | undefined
 ): string {
   const { t } = localization.i18n;
@@ -14,6 +16,7 @@ function getConfirmationText(
     return t('reminder.overlaps', { title: overlappingReminder.titleSnapshot, time });
   }
   const minutes = stores.settings$.leadMinutes.peek();
+  if (getFireAt(start, minutes) <= Date.now()) return t('reminder.setStartingSoon');
   return minutes === 0 ? t('reminder.setAtStart') : t('reminder.setBefore', { minutes });
 }
 
@@ -22,7 +25,7 @@ export async function setReminderWithFeedback(app: App, programme: Programme): P
   if (result.status === 'denied') openSheet('notification-permission');
   else if (result.status !== 'set') showToast(app.localization.i18n.t(`reminder.${result.status}`));
   else if (app.actions.claimExactAlarmNotice()) openSheet('exact-alarm');
-  else showToast(getConfirmationText(app, result.overlappingReminder));
+  else showToast(getConfirmationText(app, programme, result.overlappingReminder));
 }
 
 export async function cancelReminderWithUndo(

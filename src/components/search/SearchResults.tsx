@@ -2,6 +2,7 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearchResults } from '~/data/query.search';
+import { compactText } from '~/domain/text';
 
 import { NoResultsView } from './NoResultsView';
 import { type ChannelItem, createChannelItems, renderChannelItem } from '../channel/channelItems';
@@ -64,12 +65,14 @@ export const SearchResults = memo(function SearchResults({
       />
     );
   }
+  // A query without a letter or digit can never match.
+  const hasWord = compactText(query) !== '';
   return (
     <NoResultsView
       icon="search-outline"
       title={t('search.noMatch', { query })}
-      body={t('search.noMatchBody')}>
-      <FollowQueryButton query={query} />
+      body={t(hasWord ? 'search.noMatchBody' : 'search.noWordBody')}>
+      {hasWord && <FollowQueryButton query={query} />}
     </NoResultsView>
   );
 });
