@@ -14,9 +14,9 @@ export function createSearchableText(title: string, subtitle: string | null): Se
   return { words, compact: words.replaceAll(' ', '') };
 }
 
-/** Query words hold only letters and digits, so they need no escaping in a pattern. */
-function splitQuery(query: string): string[] {
-  return normalizeText(query).split(' ').filter(Boolean);
+/** The words hold only letters and digits, so they need no escaping in a pattern. */
+function splitWords(text: string): string[] {
+  return normalizeText(text).split(' ').filter(Boolean);
 }
 
 /** Returns a pattern for `word` from the start of a word, with any spacing inside it. */
@@ -39,14 +39,14 @@ function combineMatchers(first: TextMatcher, second: TextMatcher): TextMatcher {
  * word begins: "motogp" finds "Moto GP", and "psm" does not find "Tips Memasak".
  */
 export function createSubstringMatcher(query: string): TextMatcher {
-  const words = splitQuery(query);
+  const words = splitWords(query);
   if (words.length === 0) return () => false;
   return words.map(createWordMatcher).reduce(combineMatchers);
 }
 
 /** Like the substring matcher, but "persi" does not match "Persija". */
 export function createWholeWordMatcher(query: string): TextMatcher {
-  const words = splitQuery(query);
+  const words = splitWords(query);
   const isSubstringMatch = createSubstringMatcher(query);
   // A word also counts when joined to its neighbour, so that "moto gp" matches "MotoGP".
   const patterns = words.map((word, index) => {
@@ -65,7 +65,10 @@ export function createTitleMatcher(title: string): TextMatcher {
 
 /** True when one title has all the words of the other, as after a source has added to it. */
 export function isTitleVariant(first: string, second: string): boolean {
-  const hasWordsOf = (title: string, otherTitle: string): boolean =>
-    createWholeWordMatcher(otherTitle)(createSearchableText(title, null));
-  return hasWordsOf(first, second) || hasWordsOf(second, first);
+  const firstWords = splitWords(first);
+  const secondWords = splitWords(second);
+  return (
+    firstWords.every((word) => secondWords.includes(word)) ||
+    secondWords.every((word) => firstWords.includes(word))
+  );
 }
