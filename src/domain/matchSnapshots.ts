@@ -24,9 +24,33 @@ function listPostponements(snapshot: ProgrammeSnapshot, { guide, now }: MatchCon
   );
 }
 
+function isIdentifiedByEpisode(snapshot: ProgrammeSnapshot, programme: Programme): boolean {
+  const episodes = compareEpisodes(snapshot.episodeTitleSnapshot, programme.episodeTitle);
+  return snapshot.isEpisodeTitleUnique && episodes === 'same';
+}
+
+/** Decides whether a nearby programme can succeed a snapshot whose id is no longer listed. */
+function canReplace(
+  snapshot: ProgrammeSnapshot,
+  programme: Programme,
+  { now, isPartlyRefreshed }: MatchContext
+): boolean {
+  if (programme.start > now && isIdentifiedByEpisode(snapshot, programme)) return true;
+
+  const { startSnapshot, episodeTitleSnapshot, neighbourStarts } = snapshot;
+  const isOtherEpisode =
+    neighbourStarts.length > 0 &&
+    compareEpisodes(episodeTitleSnapshot, programme.episodeTitle) === 'different';
+  if (neighbourStarts.includes(programme.start)) {
+    return startSnapshot > now && programme.start > now && !isOtherEpisode && !isPartlyRefreshed;
+  }
+  if (startSnapshot > now) return programme.end > now;
+  return !(isOtherEpisode && snapshot.isEpisodeTitleUnique);
+}
+
 /** Returns the programmes, of any title, that `snapshot` can have become. */
 function listCandidates(snapshot: ProgrammeSnapshot, context: MatchContext): Programme[] {
-  const { guide, now, isPartlyRefreshed } = context;
+  const { guide, now } = context;
   const { programmeId, channelId, startSnapshot, endSnapshot } = snapshot;
   if (endSnapshot <= now) return listPostponements(snapshot, context);
 
@@ -34,29 +58,19 @@ function listCandidates(snapshot: ProgrammeSnapshot, context: MatchContext): Pro
     .concat(findProgramme(guide, programmeId, startSnapshot) ?? [])
     .filter((programme) => !isOutdatedCopy(programme, context));
   const programmeWithId = programmes.find(({ id }) => id === programmeId);
-
   return programmes.filter((programme) => {
     if (programme.id === programmeId) return programme === programmeWithId;
-    const episodes = compareEpisodes(snapshot.episodeTitleSnapshot, programme.episodeTitle);
-    const areUpcoming = startSnapshot > now && programme.start > now;
-    if (areUpcoming && episodes === 'same' && snapshot.isEpisodeTitleUnique) return true;
+    // A feed that numbers its records gives the id to another title when it inserts one.
     if (programmeWithId) return programme.start === startSnapshot;
-    if (snapshot.neighbourStarts.includes(programme.start)) {
-      return areUpcoming && episodes !== 'different' && !isPartlyRefreshed;
-    }
-    return startSnapshot > now ? programme.end > now : episodes !== 'different';
+    return canReplace(snapshot, programme, context);
   });
 }
 
 /** A lower rank is a better match. */
 function getRank(snapshot: ProgrammeSnapshot, programme: Programme): number {
-  const hasSameId = programme.id === snapshot.programmeId;
-  const hasSameTitle = isSameTitle(programme.title, snapshot.titleSnapshot);
-  const episodes = compareEpisodes(snapshot.episodeTitleSnapshot, programme.episodeTitle);
-  if (hasSameId && hasSameTitle && episodes !== 'different') return 0;
-  if (hasSameTitle && episodes === 'same') return 1;
-  if (hasSameId) return 2;
-  return hasSameTitle ? 3 : 4;
+  if (programme.id === snapshot.programmeId) return 0;
+  if (!isSameTitle(programme.title, snapshot.titleSnapshot)) return 3;
+  return isIdentifiedByEpisode(snapshot, programme) ? 1 : 2;
 }
 
 /**
