@@ -60,6 +60,7 @@ export const english = {
     showAll: 'Show all channels',
     now: 'Now',
     nowAt: 'Now, {{time}}',
+    noMoreListings: 'Nothing more is listed for this day',
     nextDate: 'Next day',
     tonight: 'Tonight',
     outsideFilter: 'not in the selected genre',

@@ -63,6 +63,7 @@ export const indonesian: typeof english = {
     showAll: 'Lihat semua saluran',
     now: 'Sekarang',
     nowAt: 'Sekarang, pukul {{time}}',
+    noMoreListings: 'Tidak ada jadwal lagi di tanggal ini',
     nextDate: 'Hari berikutnya',
     tonight: 'Malam ini',
     outsideFilter: 'di luar genre yang dipilih',

@@ -93,13 +93,21 @@ describe('blocks', () => {
     expect(getConcertStyle()).not.toEqual(undimmedStyle);
   });
 
-  test('a channel says so when it has no listings, and after its last one', async () => {
+  test('a channel with no listings says so', async () => {
     await renderGrid();
 
     await pressControl('Tomorrow');
 
-    const labels = screen.getAllByText('Schedule not available yet');
-    expect(labels.map((label) => getStyle(label).left / HOUR_WIDTH)).toEqual([0, 1.5, 16]);
+    expect(screen.getByText('Schedule not available yet')).toBeOnTheScreen();
+  });
+
+  test('a channel whose listings end early says so after the last one', async () => {
+    await renderGrid();
+
+    await pressControl('Tomorrow');
+
+    const labels = screen.getAllByText('Nothing more is listed for this day');
+    expect(labels.map((label) => getStyle(label).left / HOUR_WIDTH)).toEqual([1.5, 16]);
   });
 
   test('a row and its channel cell grow together with the system text size', async () => {

@@ -57,7 +57,7 @@ export const GridRow = memo(function GridRow({
               styles.label,
               { left: listedWidth, width: viewportWidth * 0.9 },
             ]}>
-            {t('status.noSchedule')}
+            {t(lastBlock ? 'guide.noMoreListings' : 'status.noSchedule')}
           </GridText>
         </StickyLabel>
       )}
