@@ -151,6 +151,7 @@ describe('programme detail', () => {
   test('an ended programme says so and takes no reminder', async () => {
     await renderApp('/programme/news');
 
+    expect(screen.getAllByText('Ended')).toHaveLength(2);
     expect(screen.getByLabelText('Ended')).toBeDisabled();
   });
 

@@ -154,7 +154,7 @@ test.each([
 });
 
 test('gives distinct URL-safe ids to names with no Latin letters', () => {
-  const expected = { id: expect.stringMatching(/^[\w-]+$/) };
+  const expected = { id: expect.stringMatching(/^[\w-]{10}-[\w-]{10}$/) };
   expect(
     listChannels(createNamedSource('1', '湖南卫视'), createNamedSource('2', '浙江卫视'))
   ).toMatchObject([expected, expected]);
