@@ -27,13 +27,12 @@ export function createFollowActions(
   const hasFollow = (followId: string): boolean =>
     follows$.peek().some(({ id }) => id === followId);
 
-  function saveFollow(follow: Follow): Promise<void> {
+  function storeFollow(follow: Follow): void {
     follows$.set((follows) =>
       hasFollow(follow.id)
         ? follows.map((existing) => (existing.id === follow.id ? follow : existing))
         : [...follows, follow]
     );
-    return reconcileAll();
   }
 
   function getAddResult(follow: Follow): AddFollowResult {
@@ -49,11 +48,14 @@ export function createFollowActions(
     async addFollow(target) {
       if (!(await ensureNotificationPermission())) return 'denied';
       const follow = createFollow(guideStore.getGuide(), target, Date.now());
-      if (!hasFollow(follow.id)) follows$.set((follows) => [...follows, follow]);
+      if (!hasFollow(follow.id)) storeFollow(follow);
       await reconcileAll();
       return getAddResult(follow);
     },
-    saveFollow,
+    saveFollow(follow) {
+      storeFollow(follow);
+      return reconcileAll();
+    },
     removeFollow: (followId) =>
       runTransaction(async ({ reminders, commitReminders }) => {
         follows$.set((follows) => follows.filter(({ id }) => id !== followId));
@@ -65,7 +67,7 @@ export function createFollowActions(
     restoreFollow: (follow, firedReminders) =>
       runTransaction(async ({ reminders, commitReminders }) => {
         if (hasFollow(follow.id)) return;
-        follows$.set((follows) => [...follows, follow]);
+        storeFollow(follow);
         await commitReminders(firedReminders.reduce(replaceReminder, reminders));
       }),
   };

@@ -1,3 +1,5 @@
+import { countOccurrences } from './text';
+
 /** Limits of the JSON feed. The app enforces them, and the converter writes within them. */
 export const FEED_LIMITS = {
   replyBytes: 32 * 1024 * 1024,
@@ -14,3 +16,8 @@ export const FEED_LIMITS = {
   /** A longer URL is treated as absent. */
   urlLength: 2_048,
 } as const;
+
+/** Counts the characters that `FEED_LIMITS.bracketCount` limits. */
+export function countBrackets(text: string): number {
+  return countOccurrences(text, '{') + countOccurrences(text, '[');
+}

@@ -8,6 +8,7 @@ import {
   getFireAt,
   isActive,
   isActiveManual,
+  isPending,
   MAX_REMINDER_COUNT,
   type ReminderContext,
 } from './reminders';
@@ -22,10 +23,6 @@ export type Reconciliation = { reminders: Reminder[]; calls: SchedulerCall[] };
 
 /** The fields, besides the start, that the text of a notification depends on. */
 const NOTIFICATION_FIELDS = ['titleSnapshot', 'episodeTitleSnapshot', 'isScheduleChanged'] as const;
-
-function isPending({ state, fireAt }: Reminder, now: Instant): boolean {
-  return state === 'scheduled' && fireAt > now;
-}
 
 /** The system has displayed a scheduled notification once its `fireAt` has passed. */
 function markFiredWhenDue(reminder: Reminder, now: Instant): Reminder {

@@ -17,6 +17,11 @@ export function isActiveManual(reminder: Reminder): boolean {
   return isActive(reminder) && reminder.followId === null;
 }
 
+/** A pending reminder has a notification that is not yet due. */
+export function isPending({ state, fireAt }: Reminder, now: Instant): boolean {
+  return state === 'scheduled' && fireAt > now;
+}
+
 export function compareReminders(first: Reminder, second: Reminder): number {
   return first.startSnapshot - second.startSnapshot;
 }
@@ -122,9 +127,7 @@ export function findOverlappingReminder(
 /** Makes the next reconciliation schedule each future notification again, under the same id. */
 export function markForRescheduling(reminders: readonly Reminder[], now: Instant): Reminder[] {
   return reminders.map((reminder) =>
-    reminder.state === 'scheduled' && reminder.fireAt > now
-      ? { ...reminder, needsScheduling: true }
-      : reminder
+    isPending(reminder, now) ? { ...reminder, needsScheduling: true } : reminder
   );
 }
 

@@ -27,6 +27,10 @@ export function compareText(first: string, second: string): number {
   return first < second ? -1 : 1;
 }
 
+export function countOccurrences(text: string, substring: string): number {
+  return text.split(substring).length - 1;
+}
+
 /** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;

@@ -28,20 +28,20 @@ export type ProgrammeRowVariant = 'schedule' | 'current' | 'otherDay' | 'airing'
 type Props = { programme: Programme; variant: ProgrammeRowVariant };
 
 /** Wide enough for "00:00", "Tomorrow" or "10:00 pm". */
-const TIME_COLUMN_WIDTHS = { schedule: 48, current: 48, otherDay: 48, airing: 64, clock12: 70 };
+const TIME_COLUMN_WIDTHS = { schedule: 48, airing: 64, clock12: 70 };
 
 /** The screen's edges, the row's padding and its two buttons. */
 const FIXED_WIDTH = 148;
 const MIN_TITLE_WIDTH = 120;
 
 /** The times move above the title when they would leave it too little width. */
-function useRowLayout(variant: ProgrammeRowVariant): {
+function useRowLayout(timeColumn: 'schedule' | 'airing'): {
   timeColumnWidth: number;
   isStacked: boolean;
 } {
   const fontScale = useSystemValue('fontScale');
   const timeColumnWidth =
-    TIME_COLUMN_WIDTHS[useSetting('clock24') ? variant : 'clock12'] * fontScale;
+    TIME_COLUMN_WIDTHS[useSetting('clock24') ? timeColumn : 'clock12'] * fontScale;
   const titleWidth = useWindowDimensions().width - FIXED_WIDTH - timeColumnWidth;
   return { timeColumnWidth, isStacked: titleWidth < MIN_TITLE_WIDTH * fontScale };
 }
@@ -53,12 +53,12 @@ export const ProgrammeRow = memo(function ProgrammeRow({
   const { t } = useTranslation();
   const { formatTime, formatTimeRange } = useTimeFormatter();
   const isCompact = useIsCompact();
-  const { timeColumnWidth, isStacked } = useRowLayout(variant);
+  const isAiring = variant === 'airing';
+  const { timeColumnWidth, isStacked } = useRowLayout(isAiring ? 'airing' : 'schedule');
   const phase = usePhase(programme);
   const day = useDayLabel(programme.start);
   const channelName = useChannelName(programme.channelId);
 
-  const isAiring = variant === 'airing';
   const title = getFullTitle(programme);
   const genre = getGenre(programme);
   const caption = isAiring

@@ -1,5 +1,5 @@
 import { parseChannels, parseProgrammes } from '~/domain/feedRecords';
-import { FEED_LIMITS } from '~/domain/limits';
+import { countBrackets, FEED_LIMITS } from '~/domain/limits';
 import type { FeedVersion } from '~/domain/types';
 
 import { type FeedReply, FETCH_TIMEOUT_MS, type GuideSource } from '../guideSource';
@@ -21,10 +21,6 @@ function assertReplySize(byteCount: number): void {
   }
 }
 
-function countOccurrences(text: string, character: string): number {
-  return text.split(character).length - 1;
-}
-
 /** Counts decompressed bytes as they arrive, because Content-Length can be absent or smaller. */
 async function readLimitedText(body: ReadableStream<Uint8Array>): Promise<string> {
   const reader = body.getReader();
@@ -36,7 +32,7 @@ async function readLimitedText(body: ReadableStream<Uint8Array>): Promise<string
     byteCount += chunk.value.byteLength;
     assertReplySize(byteCount);
     const chunkText = decoder.decode(chunk.value, { stream: true });
-    bracketCount += countOccurrences(chunkText, '{') + countOccurrences(chunkText, '[');
+    bracketCount += countBrackets(chunkText);
     if (bracketCount > FEED_LIMITS.bracketCount) {
       throw new Error(`The feed reply exceeds the limit of ${FEED_LIMITS.bracketCount} brackets`);
     }

@@ -1,5 +1,5 @@
 import { memoize } from '~/domain/collections';
-import { FEED_LIMITS } from '~/domain/limits';
+import { countBrackets, FEED_LIMITS } from '~/domain/limits';
 import { truncateText } from '~/domain/text';
 import { getDateRange, isOverlapping } from '~/domain/time';
 import type { Instant, WibDate } from '~/domain/types';
@@ -58,7 +58,7 @@ function createFeedFile(
     const json = JSON.stringify(record);
     byteCount += Buffer.byteLength(json) + ','.length;
     checkLimit(relativePath, byteCount, FEED_LIMITS.replyBytes, 'bytes');
-    bracketCount += json.match(/[{[]/g)?.length ?? 0;
+    bracketCount += countBrackets(json);
     checkLimit(relativePath, bracketCount, FEED_LIMITS.bracketCount, '"{" and "[" characters');
     serializedRecords.push(json);
   }

@@ -5,6 +5,8 @@ import { pipeline, type Readable, type Transform } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
+import { countOccurrences } from '~/domain/text';
+
 import { ConversionError, runFileOperation } from '../errors';
 import { INPUT_LIMITS } from '../limits';
 
@@ -58,7 +60,7 @@ async function countProgrammeTags(path: string, maxCount: number): Promise<numbe
   let previousSuffix = '';
   for await (const chunk of openTextStream(path)) {
     const text = previousSuffix + chunk;
-    tagCount += text.split(PROGRAMME_TAG).length - 1;
+    tagCount += countOccurrences(text, PROGRAMME_TAG);
     if (tagCount > maxCount) break;
     previousSuffix = text.slice(1 - PROGRAMME_TAG.length);
   }
